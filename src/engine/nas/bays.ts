@@ -1,0 +1,46 @@
+import type { Bay, Drive } from '../types'
+
+const FIRST_DRIVE_TB = 4
+
+export function baysOf(sizesTB: (number | null)[]): Bay[] {
+  return sizesTB.map((sizeTB, index) => ({ index, sizeTB }))
+}
+
+export function drivesIn(bays: Bay[]): Drive[] {
+  return bays.filter((bay): bay is Drive => bay.sizeTB !== null)
+}
+
+export function withBaySize(bays: Bay[], index: number, sizeTB: number | null): Bay[] {
+  return bays.map((bay) => (bay.index === index ? { index, sizeTB } : bay))
+}
+
+/** New bays are empty. Empty bays go first, from the end; then the last drives. */
+export function withBayCount(bays: Bay[], count: number): Bay[] {
+  const sizes = bays.map((bay) => bay.sizeTB)
+  while (sizes.length < count) sizes.push(null)
+  while (sizes.length > count) sizes.splice(sizes.lastIndexOf(null), 1)
+  return baysOf(sizes)
+}
+
+/** The drives that `withBayCount` would drop. */
+export function drivesBeyond(bays: Bay[], count: number): Drive[] {
+  return drivesIn(bays).slice(count)
+}
+
+/** Fills the lowest empty bays with the most common size, adding bays if it must. */
+export function withAtLeastDrives(bays: Bay[], count: number): Bay[] {
+  const drives = drivesIn(bays)
+  const sizeTB = mostCommonSize(drives)
+  let missing = count - drives.length
+  return withBayCount(bays, Math.max(bays.length, count)).map((bay) =>
+    bay.sizeTB === null && missing-- > 0 ? { ...bay, sizeTB } : bay,
+  )
+}
+
+/** On a tie, the larger. */
+export function mostCommonSize(drives: Drive[]): number {
+  const counts = new Map<number, number>()
+  for (const { sizeTB } of drives) counts.set(sizeTB, (counts.get(sizeTB) ?? 0) + 1)
+  const [commonest] = [...counts].sort((a, b) => b[1] - a[1] || b[0] - a[0])
+  return commonest ? commonest[0] : FIRST_DRIVE_TB
+}
