@@ -1,0 +1,30 @@
+import './global.css'
+import { useFonts } from 'expo-font'
+import { hide as hideSplash } from 'expo-splash-screen'
+import { StatusBar } from 'expo-status-bar'
+import type { ReactNode } from 'react'
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import WordsProvider from '@/components/WordsProvider'
+import { FONTS } from '@/lib/fonts'
+import { deviceStorage, type KeyValueStorage } from '@/lib/storage/deviceStorage'
+import RootStack from '@/navigation/RootStack'
+import { useStoredRecords } from '@/stores/records'
+
+interface Props {
+  storage?: KeyValueStorage
+}
+
+export default function App({ storage = deviceStorage }: Props): ReactNode {
+  const [fontsLoaded, fontError] = useFonts(FONTS)
+  const restored = useStoredRecords(storage)
+  if (!restored || !(fontsLoaded || fontError)) return null
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="auto" />
+      <WordsProvider>
+        <RootStack onReady={hideSplash} />
+      </WordsProvider>
+    </SafeAreaProvider>
+  )
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react'
+import { Pressable, Text } from 'react-native'
+
+const KINDS = {
+  filled: { box: 'border-accent bg-accent', text: 'text-on-accent' },
+  outlined: { box: 'border-border bg-field', text: 'text-accent' },
+}
+
+interface Props {
+  label: string
+  onPress: () => void
+  kind?: keyof typeof KINDS
+  disabled?: boolean
+  testID: string
+}
+
+export default function Button({ label, kind = 'filled', ...pressable }: Props): ReactNode {
+  const { box, text } = KINDS[kind]
+  const dimmed = pressable.disabled ? 'opacity-40' : ''
+  return (
+    <Pressable
+      {...pressable}
+      role="button"
+      className={`min-h-touch max-w-full justify-center rounded-field border px-3 py-1.5 active:opacity-60 ${box} ${dimmed}`}
+    >
+      <Text className={`type-value text-center text-[14px] ${text}`}>{label}</Text>
+    </Pressable>
+  )
+}

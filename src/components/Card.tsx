@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react'
+import { Text, View } from 'react-native'
+
+const TONES = {
+  plain: 'border-border bg-card',
+  caution: 'border-caution bg-caution-tint',
+  error: 'border-error bg-error-tint',
+}
+
+interface Props {
+  title?: string
+  tone?: keyof typeof TONES
+  testID?: string
+  children: ReactNode
+}
+
+export default function Card({ title, tone = 'plain', testID, children }: Props): ReactNode {
+  return (
+    <View testID={testID} className={`gap-2 rounded-card border p-3.5 ${TONES[tone]}`}>
+      {title !== undefined && (
+        <Text role="heading" className="type-section">
+          {title}
+        </Text>
+      )}
+      {children}
+    </View>
+  )
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react'
+import { WIDEST_ADVISED_RAIDZ } from '@/engine'
+import { useWords } from '@/lib/i18n/words'
+import Notice from './Notice'
+
+interface Props {
+  width: number
+}
+
+export default function WideRaidzNotice({ width }: Props): ReactNode {
+  const { t } = useWords()
+  return (
+    <Notice
+      tone="caution"
+      title={t('wideRaidz.title')}
+      body={t('wideRaidz.body', { count: width, most: WIDEST_ADVISED_RAIDZ })}
+      testID="wide-raidz"
+    />
+  )
+}

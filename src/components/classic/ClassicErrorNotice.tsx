@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react'
+import { LEVEL_RULES, type ClassicConfig, type ClassicError } from '@/engine'
+import { classicReason } from '@/lib/i18n/phrases'
+import { useWords, type Words } from '@/lib/i18n/words'
+import { changeClassic } from '@/stores/classicStore'
+import Button from '../Button'
+import Notice from '../Notice'
+
+interface Props {
+  config: ClassicConfig
+  error: ClassicError
+}
+
+export default function ClassicErrorNotice({ config, error }: Props): ReactNode {
+  const words = useWords()
+  const { driveCount, groupCount } = config
+  const body =
+    LEVEL_RULES[config.level].grouping === 'chosen' && groupCount > 1
+      ? words.t('have.drivesAndGroups', { drives: driveCount, groups: groupCount })
+      : words.t('have.drives', { count: driveCount })
+
+  return (
+    <Notice
+      tone="error"
+      title={classicReason(words, config, error)}
+      body={body}
+      testID="classic-error"
+    >
+      <Button
+        label={describeFix(words, config, error.fix)}
+        onPress={() => changeClassic(error.fix)}
+        testID="classic-fix"
+      />
+    </Notice>
+  )
+}
+
+function describeFix({ t }: Words, config: ClassicConfig, fix: ClassicConfig): string {
+  const { driveCount: count, groupCount: groups } = fix
+  if (count === config.driveCount) return t('fix.groups', { count: groups })
+  if (groups === config.groupCount) return t('fix.drives', { count })
+  return t('fix.both', { count, groups, width: count / groups })
+}

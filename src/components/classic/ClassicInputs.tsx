@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react'
+import { DRIVE_RANGE, groupCountRange, LEVEL_RULES } from '@/engine'
+import { useWords } from '@/lib/i18n/words'
+import { TOPIC_NAMES } from '@/lib/names'
+import type { OpenPicker } from '@/lib/usePicker'
+import { changeClassic, useClassicStore } from '@/stores/classicStore'
+import FieldGrid from '../fields/FieldGrid'
+import SelectField from '../fields/SelectField'
+import Stepper from '../fields/Stepper'
+import type { ClassicPickerName } from './ClassicPicker'
+
+interface Props {
+  onOpen: OpenPicker<ClassicPickerName>
+}
+
+export default function ClassicInputs({ onOpen }: Props): ReactNode {
+  const { t, tb } = useWords()
+  const { level, driveSizeTB, driveCount, groupCount } = useClassicStore()
+  return (
+    <FieldGrid>
+      <SelectField
+        label={t('field.level')}
+        value={TOPIC_NAMES[level]}
+        onOpen={(opener) => onOpen('level', opener)}
+        testID="classic-level"
+      />
+      <SelectField
+        label={t('field.size')}
+        value={tb(driveSizeTB)}
+        onOpen={(opener) => onOpen('size', opener)}
+        testID="classic-size"
+      />
+      <Stepper
+        label={t('field.drives')}
+        value={driveCount}
+        range={DRIVE_RANGE}
+        onChange={(count) => changeClassic({ driveCount: count })}
+        onOpen={(opener) => onOpen('drives', opener)}
+        testID="classic-drives"
+      />
+      {LEVEL_RULES[level].grouping === 'chosen' && (
+        <Stepper
+          label={t('field.groups')}
+          value={groupCount}
+          range={groupCountRange(level)}
+          onChange={(count) => changeClassic({ groupCount: count })}
+          onOpen={(opener) => onOpen('groups', opener)}
+          testID="classic-groups"
+        />
+      )}
+    </FieldGrid>
+  )
+}

@@ -1,0 +1,41 @@
+import { useState, type ReactNode } from 'react'
+import { useWindowDimensions, View } from 'react-native'
+import Pane from '../layout/Pane'
+import PinnedResult from './PinnedResult'
+
+const LARGEST_DOCK_SHARE = 0.4
+const DOCK_PADDING = 17
+
+/** Stands in until the inputs are measured, so that large text rarely starts in the wrong place. */
+const USUAL_INPUTS_HEIGHT = 136
+
+interface Props {
+  inputs: ReactNode
+  children: ReactNode
+}
+
+/** One pane with the inputs docked under the results, or after them where they would crowd them. */
+export default function DockedPane({ inputs, children }: Props): ReactNode {
+  const { height, fontScale } = useWindowDimensions()
+  const [inputsHeight, setInputsHeight] = useState(USUAL_INPUTS_HEIGHT * fontScale)
+  const docked = inputsHeight + DOCK_PADDING <= height * LARGEST_DOCK_SHARE
+
+  const measured = (
+    <View
+      testID="classic-inputs"
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A hidden tab measures 0 in a browser.
+        if (layout.height > 0) setInputsHeight(layout.height)
+      }}
+    >
+      {inputs}
+    </View>
+  )
+
+  return (
+    <Pane dock={docked ? measured : <PinnedResult />}>
+      {children}
+      {!docked && measured}
+    </Pane>
+  )
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react'
+import { Pressable, Text, View } from 'react-native'
+import type { Role } from '@/engine'
+import { useWords } from '@/lib/i18n/words'
+import { toggleDrive, useFailedDrivesStore } from '@/stores/failedDrivesStore'
+import RoleFill, { ROLE_FRAMES } from '../RoleFill'
+
+interface Props {
+  /** Counted from 0 across groups. */
+  drive: number
+  /** Counted from 1 within its group. */
+  number: number
+  group: number | null
+  role: Role
+  sizeTB: number
+  minWidth: number
+}
+
+export default function DriveTile(props: Props): ReactNode {
+  const { drive, number, group, role, sizeTB, minWidth } = props
+  const { t, tb } = useWords()
+  const failed = useFailedDrivesStore((drives) => drives.includes(drive))
+  const facts = { number, size: tb(sizeTB), role: t(`role.${role}`) }
+
+  return (
+    <Pressable
+      role="switch"
+      aria-checked={failed}
+      aria-label={group ? t('drive.spokenInGroup', { ...facts, group }) : t('drive.spoken', facts)}
+      accessibilityHint={t('drive.hint')}
+      onPress={() => toggleDrive(drive)}
+      testID={`drive-${drive + 1}`}
+      className={`items-center overflow-hidden rounded-md border pt-1.5 active:opacity-60 ${failed ? 'border-dashed border-error bg-error-tint' : ROLE_FRAMES[role]}`}
+      style={{ minWidth }}
+    >
+      <Text className={failed ? 'type-strong text-error' : 'type-strong'}>
+        {failed ? '×' : number}
+      </Text>
+      <Text className={failed ? 'type-tiny mb-1 text-error' : 'type-tiny mb-1'}>
+        {t(failed ? 'tile.failed' : `tile.${role}`)}
+      </Text>
+      <View className="h-2.5 self-stretch">{!failed && <RoleFill role={role} />}</View>
+    </Pressable>
+  )
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react'
+import { Text } from 'react-native'
+import { calculateClassic, validGroupCounts, type ClassicConfig } from '@/engine'
+import { failureCount } from '@/lib/i18n/phrases'
+import { useWords } from '@/lib/i18n/words'
+import { TOPIC_NAMES } from '@/lib/names'
+import { changeClassic } from '@/stores/classicStore'
+import OptionRow from '../sheet/OptionRow'
+import Sheet from '../sheet/Sheet'
+
+interface Props {
+  config: ClassicConfig
+  onClose: () => void
+}
+
+export default function GroupsPicker({ config, onClose }: Props): ReactNode {
+  const words = useWords()
+  const { t, tb } = words
+  const { level, driveCount } = config
+  const groupCounts = validGroupCounts(level, driveCount)
+
+  return (
+    <Sheet title={t('field.groups')} subtitle={t('picker.splitKey')} onClose={onClose}>
+      {groupCounts.length === 0 && (
+        <Text testID="no-split" className="type-body pb-4">
+          {t('picker.noSplit', { level: TOPIC_NAMES[level], count: driveCount })}
+        </Text>
+      )}
+      {groupCounts.map((groupCount) => {
+        const result = calculateClassic({ ...config, groupCount })
+        return (
+          <OptionRow
+            key={groupCount}
+            name={`${groupCount} × ${driveCount / groupCount}`}
+            detail={failureCount(words, result)}
+            figure={tb(result.usableTB)}
+            chosen={groupCount === config.groupCount}
+            onPress={() => {
+              changeClassic({ groupCount })
+              onClose()
+            }}
+            testID={`option-${groupCount}`}
+          />
+        )
+      })}
+    </Sheet>
+  )
+}

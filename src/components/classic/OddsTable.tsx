@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react'
+import { Text, View } from 'react-native'
+import { survivalOdds, type Geometry } from '@/engine'
+import { useWords } from '@/lib/i18n/words'
+import OddsRow from './OddsRow'
+
+const MOST_IN_ONE_COLUMN = 3
+
+export default function OddsTable({ groups, width, tolerance }: Geometry): ReactNode {
+  const { t } = useWords()
+  const odds = survivalOdds({ groups, width, tolerance })
+
+  return (
+    <View testID="odds" className="gap-1.5 border-t border-border pt-2">
+      <Text className="type-caption">{t('strip.odds')}</Text>
+      <View className="-mx-2 flex-row flex-wrap gap-y-2">
+        {odds.map(({ failures, survived, combinations }, row) => (
+          <OddsRow
+            key={row}
+            failures={failures}
+            share={survived / combinations}
+            half={odds.length > MOST_IN_ONE_COLUMN}
+          />
+        ))}
+      </View>
+    </View>
+  )
+}

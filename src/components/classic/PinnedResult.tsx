@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react'
+import { Text } from 'react-native'
+import { resultSummary } from '@/lib/i18n/phrases'
+import { NO_FIGURE, useWords } from '@/lib/i18n/words'
+import { selectClassicResult, useClassicStore } from '@/stores/classicStore'
+import Emphasis from '../Emphasis'
+
+/** Keeps usable, raw and efficiency in view when the inputs are too tall to dock. */
+export default function PinnedResult(): ReactNode {
+  const words = useWords()
+  const { t, tb, percent } = words
+  const result = useClassicStore(selectClassicResult)
+  const figures = {
+    usable: tb(result.usableTB),
+    raw: tb(result.rawTB),
+    efficiency: percent(result.efficiency),
+  }
+
+  return (
+    <Text
+      role="img"
+      aria-label={result.valid ? resultSummary(words, result) : t('result.none')}
+      testID="classic-pinned"
+      className="type-caption text-center"
+    >
+      {result.valid ? <Emphasis text={t('result.pinned', figures)} /> : NO_FIGURE}
+    </Text>
+  )
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react'
+import { Pressable, Text, View } from 'react-native'
+import { useWords } from '@/lib/i18n/words'
+import { restoreAllDrives } from '@/stores/failedDrivesStore'
+import Badge from '../Badge'
+import { useFailureReport } from './useFailureReport'
+
+/** As tall with a status as without, so that the drives stay under the thumb. */
+export default function StripHeader(): ReactNode {
+  const { t } = useWords()
+  const report = useFailureReport()
+
+  return (
+    <View className="-mb-2 -mt-2.5 min-h-touch flex-row flex-wrap items-center gap-x-2">
+      <Text role="heading" className="type-section">
+        {t('strip.title')}
+      </Text>
+      <View className="min-w-[60%] flex-1 flex-row items-center justify-end gap-x-2">
+        {report ? (
+          <>
+            <Badge text={report.status} tone={report.lost ? 'bad' : 'good'} testID="array-status" />
+            <Pressable
+              role="button"
+              onPress={restoreAllDrives}
+              testID="array-reset"
+              className="min-h-touch min-w-touch max-w-[50%] items-end justify-center active:opacity-60"
+            >
+              <Text className="type-strong text-accent">{t('strip.reset')}</Text>
+            </Pressable>
+          </>
+        ) : (
+          <Text testID="array-status" className="type-caption shrink text-right">
+            {t('strip.hint')}
+          </Text>
+        )}
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react'
+import { Text, View } from 'react-native'
+
+interface Props {
+  label: string
+  fullRow?: boolean
+  children: ReactNode
+}
+
+/** Half a row of a FieldGrid, or more when large text needs it. The control speaks the label. */
+export default function Field({ label, fullRow, children }: Props): ReactNode {
+  return (
+    <View className={`max-w-full gap-1 px-1 ${fullRow ? 'min-w-full' : 'min-w-[50%]'}`}>
+      <Text aria-hidden className="type-caption">
+        {label}
+      </Text>
+      {children}
+    </View>
+  )
+}

@@ -1,0 +1,90 @@
+import { useRef, type ReactNode } from 'react'
+import { Platform, Pressable, Text, View, type ViewProps } from 'react-native'
+import { clamp, type Range } from '@/engine'
+import { useWords } from '@/lib/i18n/words'
+import type { Opener } from '@/lib/usePicker'
+import Field from './Field'
+import StepButton from './StepButton'
+
+const IS_WEB = Platform.OS === 'web'
+const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
+const ALL_ACTIONS = [...STEP_ACTIONS, { name: 'activate' }]
+const VALUE_BOX = 'min-w-touch grow items-center justify-center'
+
+interface Props {
+  label: string
+  value: number
+  range: Range
+  onChange: (value: number) => void
+  onOpen?: (opener: Opener) => void
+  /** False when the next step down asks a question, which a held button must not repeat. */
+  repeatsDown?: boolean
+  testID: string
+}
+
+export default function Stepper(props: Props): ReactNode {
+  const { label, value, range, onChange, onOpen, repeatsDown = true, testID } = props
+  const { t } = useWords()
+  const opener = useRef<View>(null)
+
+  // A value above the range, such as 20 bays on a Synology, comes down a step at a time.
+  const step = (by: number): void =>
+    onChange(clamp(value + by, { min: range.min, max: Math.max(range.max, value) }))
+
+  // Screen readers on a phone adjust the whole control; a browser's slider cannot hold buttons.
+  const wholeControl: ViewProps = IS_WEB
+    ? { role: 'group' }
+    : {
+        accessible: true,
+        accessibilityRole: 'adjustable',
+        accessibilityValue: { text: String(value) },
+        accessibilityActions: onOpen ? ALL_ACTIONS : STEP_ACTIONS,
+        onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
+          actionName === 'activate' ? onOpen?.(opener) : step(actionName === 'increment' ? 1 : -1),
+      }
+  const valueText = <Text className="type-value">{value}</Text>
+
+  return (
+    <Field label={label}>
+      <View
+        ref={IS_WEB ? undefined : opener}
+        aria-label={label}
+        {...wholeControl}
+        className="flex-row rounded-field border border-border bg-field"
+      >
+        <StepButton
+          icon="minus"
+          label={t('action.decrease', { name: label })}
+          disabled={value <= range.min}
+          repeats={repeatsDown}
+          onStep={() => step(-1)}
+          testID={`${testID}-down`}
+        />
+        {onOpen ? (
+          <Pressable
+            ref={IS_WEB ? opener : undefined}
+            role="button"
+            aria-label={t('field.spoken', { label, value })}
+            onPress={() => onOpen(opener)}
+            testID={testID}
+            className={`${VALUE_BOX} border-x border-border active:opacity-60`}
+          >
+            {valueText}
+          </Pressable>
+        ) : (
+          <View testID={testID} className={VALUE_BOX}>
+            {valueText}
+          </View>
+        )}
+        <StepButton
+          icon="plus"
+          label={t('action.increase', { name: label })}
+          disabled={value >= range.max}
+          repeats
+          onStep={() => step(1)}
+          testID={`${testID}-up`}
+        />
+      </View>
+    </Field>
+  )
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native'
+import Svg, { Circle } from 'react-native-svg'
+import { useWords } from '@/lib/i18n/words'
+import { usePalette } from '@/lib/usePalette'
+import FigureText from './FigureText'
+
+const DIAMETER = 76
+const STROKE = 7
+const CENTRE = DIAMETER / 2
+const CIRCLE = { cx: CENTRE, cy: CENTRE, r: CENTRE - STROKE / 2, strokeWidth: STROKE, fill: 'none' }
+const LENGTH = 2 * Math.PI * CIRCLE.r
+
+interface Props {
+  share: number | null
+  testID: string
+}
+
+export default function EfficiencyRing({ share, testID }: Props): ReactNode {
+  const { t, percent } = useWords()
+  const palette = usePalette()
+  const size = DIAMETER * Math.max(useWindowDimensions().fontScale, 1)
+
+  return (
+    <View accessible className="items-center gap-0.5">
+      <Text className="type-caption">{t('result.efficiency')}</Text>
+      <View
+        className="items-center justify-center px-2.5 web:aspect-square"
+        style={{ minWidth: size, minHeight: size }}
+      >
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <Svg width="100%" height="100%" viewBox={`0 0 ${DIAMETER} ${DIAMETER}`}>
+            <Circle {...CIRCLE} stroke={palette.border} />
+            {share !== null && (
+              <Circle
+                {...CIRCLE}
+                stroke={palette.data}
+                strokeLinecap="round"
+                strokeDasharray={[share * LENGTH, LENGTH]}
+                transform={`rotate(-90 ${CENTRE} ${CENTRE})`}
+              />
+            )}
+          </Svg>
+        </View>
+        <FigureText className="type-value" testID={testID}>
+          {share !== null && percent(share)}
+        </FigureText>
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,47 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import { use, type ReactNode } from 'react'
+import { ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { SIDE_MARGIN } from '@/lib/metrics'
+import { usePanes } from '@/lib/usePanes'
+
+interface Props {
+  /** `both` spans two panes and leaves the side padding to its content. */
+  side?: 'first' | 'second' | 'both'
+  header?: ReactNode
+  dock?: ReactNode
+  children: ReactNode
+}
+
+export default function Pane({ side = 'first', header, dock, children }: Props): ReactNode {
+  const { twoPanes, first, second } = usePanes()
+  const insets = useSafeAreaInsets()
+  const tabBarHeight = use(BottomTabBarHeightContext)
+  const aboveTabBar = side === 'first' && tabBarHeight !== undefined
+
+  const content = {
+    ...{ first, second, both: null }[side],
+    paddingTop: side === 'second' ? 12 : 0,
+    paddingBottom: SIDE_MARGIN + (aboveTabBar ? 0 : insets.bottom),
+    gap: 8,
+  }
+
+  // With two panes the tab bar floats over the first, so that the second keeps the full height.
+  return (
+    <View className="flex-1" style={twoPanes && aboveTabBar && { marginBottom: tabBarHeight }}>
+      {header && (
+        <View className={side === 'both' ? 'wide:w-1/2' : ''} style={first}>
+          {header}
+        </View>
+      )}
+      <ScrollView tabIndex={0} contentContainerStyle={content}>
+        {children}
+      </ScrollView>
+      {dock && (
+        <View className="border-t border-border bg-card py-2" style={first}>
+          {dock}
+        </View>
+      )}
+    </View>
+  )
+}

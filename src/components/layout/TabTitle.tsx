@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react'
+import { Text, View } from 'react-native'
+import { useWords } from '@/lib/i18n/words'
+import { TOPIC_NAMES, type Topic } from '@/lib/names'
+import type { Tab } from '@/lib/routes'
+import IconButton from '../IconButton'
+
+interface Props {
+  tab: Tab
+  /** The level or system that the info button explains. */
+  topic?: Topic
+  onInfo?: (topic: Topic) => void
+}
+
+export default function TabTitle({ tab, topic, onInfo }: Props): ReactNode {
+  const { t } = useWords()
+  return (
+    <View className="-mb-1 -mr-2 mt-2 min-h-touch flex-row items-center justify-between">
+      <Text role="heading" className="type-title shrink">
+        {t(`tab.${tab}`)}
+      </Text>
+      {topic && (
+        <IconButton
+          icon="info"
+          label={t('action.about', { name: TOPIC_NAMES[topic] })}
+          onPress={() => onInfo?.(topic)}
+          testID={`${tab}-info`}
+        />
+      )}
+    </View>
+  )
+}

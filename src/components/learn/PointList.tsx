@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react'
+import { Text, View } from 'react-native'
+import Card from '../Card'
+import Icon from '../Icon'
+
+interface Props {
+  title: string
+  points: string[]
+  icon: 'plus' | 'minus'
+  color: 'good' | 'error'
+}
+
+export default function PointList({ title, points, icon, color }: Props): ReactNode {
+  return (
+    <Card title={title}>
+      {points.map((point) => (
+        <View key={point} className="flex-row gap-1.5">
+          <Icon name={icon} color={color} size={22} />
+          <Text className="type-body flex-1">{point}</Text>
+        </View>
+      ))}
+    </Card>
+  )
+}

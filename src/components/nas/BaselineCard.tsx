@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react'
+import { Text, View } from 'react-native'
+import { useWords } from '@/lib/i18n/words'
+import { TOPIC_NAMES } from '@/lib/names'
+import { clearBaseline, saveBaseline, useBaselineStore } from '@/stores/baselineStore'
+import { changeNas, selectNasResult, useNasStore } from '@/stores/nasStore'
+import Button from '../Button'
+import Card from '../Card'
+
+export default function BaselineCard(): ReactNode {
+  const { t, tb } = useWords()
+  const baseline = useBaselineStore()
+  const valid = useNasStore((config) => selectNasResult(config).valid)
+
+  return (
+    <Card title={t('baseline.title')}>
+      <Text testID="baseline" className="type-note">
+        {baseline
+          ? t('baseline.saved', {
+              system: TOPIC_NAMES[baseline.config.system],
+              usable: tb(baseline.result.usableTB),
+            })
+          : t('baseline.hint')}
+      </Text>
+      <View className="flex-row flex-wrap gap-1.5">
+        <Button
+          kind="outlined"
+          label={t('baseline.save')}
+          disabled={!valid}
+          onPress={saveBaseline}
+          testID="nas-save"
+        />
+        {baseline && (
+          <>
+            <Button
+              kind="outlined"
+              label={t('baseline.revert')}
+              onPress={() => changeNas(baseline.config)}
+              testID="nas-revert"
+            />
+            <Button
+              kind="outlined"
+              label={t('baseline.clear')}
+              onPress={clearBaseline}
+              testID="nas-clear"
+            />
+          </>
+        )}
+      </View>
+    </Card>
+  )
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { differenceFrom, type NasResult } from '@/engine'
+import { useWords } from '@/lib/i18n/words'
+import { useBaselineStore } from '@/stores/baselineStore'
+import Badge from '../Badge'
+import FigureRow from '../figures/FigureRow'
+
+interface Props {
+  result: NasResult
+}
+
+export default function BaselineChange({ result }: Props): ReactNode {
+  const { t, signed, signedTB } = useWords()
+  const baseline = useBaselineStore()
+  const difference = baseline && differenceFrom(baseline.result, result)
+  if (!difference) return null
+  const { usableTB, unusedTB, failures } = difference
+
+  return (
+    <FigureRow label={t('baseline.change')}>
+      <View className="max-w-full flex-row flex-wrap gap-1">
+        <Badge
+          text={t('baseline.usable', { change: signedTB(usableTB) })}
+          tone={toneOf(usableTB)}
+          testID="nas-change"
+        />
+        {unusedTB !== 0 && (
+          <Badge text={t('baseline.unused', { change: signedTB(unusedTB) })} tone="neutral" />
+        )}
+        {failures !== 0 && (
+          <Badge
+            text={t('baseline.failures', { change: signed(failures), count: Math.abs(failures) })}
+            tone={toneOf(failures)}
+          />
+        )}
+      </View>
+    </FigureRow>
+  )
+}
+
+function toneOf(gain: number): 'good' | 'bad' | 'neutral' {
+  return gain > 0 ? 'good' : gain < 0 ? 'bad' : 'neutral'
+}

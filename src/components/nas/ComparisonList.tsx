@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react'
+import { Text, View } from 'react-native'
+import { compareSystems } from '@/engine'
+import { useWords } from '@/lib/i18n/words'
+import { usePanes } from '@/lib/usePanes'
+import { changeNas, useNasStore } from '@/stores/nasStore'
+import ComparisonRow from './ComparisonRow'
+
+interface Props {
+  onPicked: () => void
+}
+
+export default function ComparisonList({ onPicked }: Props): ReactNode {
+  const { t } = useWords()
+  const { twoPanes, first, second } = usePanes()
+  const config = useNasStore()
+
+  return (
+    <View className="flex-row flex-wrap">
+      <View className="w-full">
+        <Text className="type-note pb-3 wide:w-1/2" style={first}>
+          {t('compare.hint')}
+        </Text>
+      </View>
+      {compareSystems(config).map(({ system, result }, rank) => (
+        <View
+          key={system}
+          className="w-full wide:w-1/2"
+          style={twoPanes && rank % 2 === 1 ? second : first}
+        >
+          <ComparisonRow
+            config={{ ...config, system }}
+            result={result}
+            chosen={system === config.system}
+            onPress={() => {
+              changeNas({ system })
+              onPicked()
+            }}
+          />
+        </View>
+      ))}
+    </View>
+  )
+}

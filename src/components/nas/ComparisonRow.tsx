@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react'
+import { SYSTEM_RULES, type NasConfig, type NasResult } from '@/engine'
+import { nasReason } from '@/lib/i18n/phrases'
+import { useWords, type Words } from '@/lib/i18n/words'
+import { TOPIC_NAMES } from '@/lib/names'
+import OptionRow from '../sheet/OptionRow'
+
+interface Props {
+  config: NasConfig
+  result: NasResult
+  chosen: boolean
+  onPress: () => void
+}
+
+export default function ComparisonRow({ config, result, chosen, onPress }: Props): ReactNode {
+  const words = useWords()
+  return (
+    <OptionRow
+      name={TOPIC_NAMES[config.system]}
+      detail={describe(words, config, result)}
+      figure={result.valid ? words.tb(result.usableTB) : undefined}
+      chosen={chosen}
+      onPress={onPress}
+      testID={`compare-${config.system}`}
+    />
+  )
+}
+
+function describe(words: Words, config: NasConfig, result: NasResult): string {
+  if (result.error) return nasReason(words, config, result.error)
+
+  const { t, tb, tib } = words
+  const { failuresMin: count, unusedTB, zfsEstimateTiB, openZfsTiB } = result
+  const facts = [t('compare.tolerates', { count }), t('drawing.unused', { size: tb(unusedTB) })]
+  if (SYSTEM_RULES[config.system].parityRange) facts.push(t('compare.parity', { count }))
+
+  const lines = [facts.join(' · ')]
+  if (zfsEstimateTiB !== null && openZfsTiB !== null) {
+    lines.push(
+      t('field.spoken', { label: t('result.zfsEstimate'), value: tib(zfsEstimateTiB) }),
+      t('field.spoken', { label: t('result.openZfs'), value: tib(openZfsTiB) }),
+    )
+  }
+  return lines.join('\n')
+}

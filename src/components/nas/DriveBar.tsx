@@ -1,0 +1,57 @@
+import { memo, type ReactNode } from 'react'
+import { Text, View } from 'react-native'
+import { shallow } from 'zustand/shallow'
+import type { Segment } from '@/engine'
+import { useWords } from '@/lib/i18n/words'
+import RoleFill, { ROLE_FRAMES } from '../RoleFill'
+
+interface Props {
+  number: number
+  largestTB: number
+  segments: Segment[]
+  half: boolean
+}
+
+function DriveBar({ number, largestTB, segments, half }: Props): ReactNode {
+  const { t, tb } = useWords()
+  const caption = segments.map(({ role, sizeTB }) => t(`drawing.${role}`, { size: tb(sizeTB) }))
+
+  return (
+    <View className={`flex-row gap-1 px-1.5 ${half ? 'w-1/2' : 'w-full pb-1'}`}>
+      <Text aria-hidden className="type-strong min-w-[18px] text-[12px]">
+        {number}
+      </Text>
+      <View className="flex-1">
+        <View className="mt-px flex-row">
+          {segments.map(({ role, sizeTB }) => (
+            <View
+              key={role}
+              accessible
+              role="img"
+              aria-label={t('drive.spoken', { number, size: tb(sizeTB), role: t(`role.${role}`) })}
+              className={`overflow-hidden rounded-sm border ${ROLE_FRAMES[role]}`}
+              style={{ width: `${(sizeTB / largestTB) * 100}%` }}
+            >
+              <RoleFill role={role} />
+            </View>
+          ))}
+        </View>
+        <Text aria-hidden className={half ? 'type-tiny' : 'type-caption'}>
+          {caption.join(' · ')}
+        </Text>
+      </View>
+    </View>
+  )
+}
+
+/** Every result has new segments, though a change to one bay leaves most drives as they were. */
+function drawsTheSame(
+  { segments: a, ...before }: Props,
+  { segments: b, ...after }: Props,
+): boolean {
+  return (
+    shallow(before, after) && a.length === b.length && a.every((part, i) => shallow(part, b[i]))
+  )
+}
+
+export default memo(DriveBar, drawsTheSame)

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react'
+import { drivesIn, mostCommonSize, type NasConfig, type NasError } from '@/engine'
+import { nasReason } from '@/lib/i18n/phrases'
+import { useWords, type Words } from '@/lib/i18n/words'
+import { selectNasResult, useNasStore } from '@/stores/nasStore'
+import Button from '../Button'
+import Notice from '../Notice'
+import { changeBays } from './changeBays'
+
+export default function NasErrorNotice(): ReactNode {
+  const words = useWords()
+  const config = useNasStore()
+  const { error } = useNasStore(selectNasResult)
+  if (!error) return null
+
+  const body =
+    error.code === 'TOO_MANY_BAYS'
+      ? words.t('have.bays', { count: config.bays.length })
+      : words.t('have.drives', { count: drivesIn(config.bays).length })
+
+  return (
+    <Notice tone="error" title={nasReason(words, config, error)} body={body} testID="nas-error">
+      <Button
+        label={describeFix(words, config, error)}
+        onPress={() => changeBays(words, error.fix.bays)}
+        testID="nas-fix"
+      />
+    </Notice>
+  )
+}
+
+function describeFix({ t, tb }: Words, config: NasConfig, { code, fix }: NasError): string {
+  const drives = drivesIn(config.bays)
+  const count = drivesIn(fix.bays).length - drives.length
+  if (count <= 0) return t('fix.bays', { count: fix.bays.length })
+
+  const size = tb(mostCommonSize(drives))
+  return code === 'TOO_MANY_BAYS'
+    ? t('fix.baysAndFill', { bays: fix.bays.length, count, size })
+    : t('fix.fill', { count, size })
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react'
+import { BAY_RANGE, clamp, drivesBeyond, SYSTEM_RULES, withBayCount } from '@/engine'
+import { useWords } from '@/lib/i18n/words'
+import { TOPIC_NAMES } from '@/lib/names'
+import type { OpenPicker } from '@/lib/usePicker'
+import { changeNas, useNasStore } from '@/stores/nasStore'
+import Card from '../Card'
+import FieldGrid from '../fields/FieldGrid'
+import SelectField from '../fields/SelectField'
+import Stepper from '../fields/Stepper'
+import { changeBays } from './changeBays'
+import type { NasPickerName } from './NasPicker'
+
+interface Props {
+  onOpen: OpenPicker<NasPickerName>
+}
+
+export default function NasInputs({ onOpen }: Props): ReactNode {
+  const words = useWords()
+  const { t } = words
+  const { system, parityCount } = useNasStore()
+  const bayCount = useNasStore(({ bays }) => bays.length)
+  const full = useNasStore(({ bays }) => drivesBeyond(bays, bays.length - 1).length > 0)
+  const { maxBays, parityRange } = SYSTEM_RULES[system]
+
+  return (
+    <Card>
+      <FieldGrid>
+        <SelectField
+          label={t('field.system')}
+          value={TOPIC_NAMES[system]}
+          fullRow
+          onOpen={(opener) => onOpen('system', opener)}
+          testID="nas-system"
+        />
+        <Stepper
+          label={t('field.bays')}
+          value={bayCount}
+          range={{ min: BAY_RANGE.min, max: maxBays }}
+          onChange={(count) => changeBays(words, withBayCount(useNasStore.getState().bays, count))}
+          repeatsDown={!full}
+          testID="nas-bays"
+        />
+        {parityRange && (
+          <Stepper
+            label={t('field.parity')}
+            value={clamp(parityCount, parityRange)}
+            range={parityRange}
+            onChange={(count) => changeNas({ parityCount: count })}
+            testID="nas-parity"
+          />
+        )}
+      </FieldGrid>
+    </Card>
+  )
+}

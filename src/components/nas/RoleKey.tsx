@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react'
+import { Text, View } from 'react-native'
+import type { Role } from '@/engine'
+import { useWords } from '@/lib/i18n/words'
+import RoleFill, { ROLE_FRAMES } from '../RoleFill'
+
+interface Props {
+  role: Role
+}
+
+export default function RoleKey({ role }: Props): ReactNode {
+  const { t } = useWords()
+  return (
+    <View className="max-w-full flex-row items-center gap-1.5">
+      <View className={`w-5 overflow-hidden rounded-sm border ${ROLE_FRAMES[role]}`}>
+        <RoleFill role={role} />
+      </View>
+      <Text className="type-caption shrink">{t(`role.${role}`)}</Text>
+    </View>
+  )
+}

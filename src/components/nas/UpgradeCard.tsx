@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react'
+import { Text } from 'react-native'
+import { findBiggestUpgrade } from '@/engine'
+import { useWords } from '@/lib/i18n/words'
+import { setBaySize, useNasStore } from '@/stores/nasStore'
+import Button from '../Button'
+import Card from '../Card'
+import Emphasis from '../Emphasis'
+
+export default function UpgradeCard(): ReactNode {
+  const { t, tb } = useWords()
+  const config = useNasStore()
+  const upgrade = findBiggestUpgrade(config)
+  if (!upgrade) return null
+
+  const { bayIndex, newSizeTB, gainTB } = upgrade
+  const oldSizeTB = config.bays[bayIndex].sizeTB
+  const purchase = { number: bayIndex + 1, size: tb(newSizeTB), gain: tb(gainTB) }
+  const text =
+    oldSizeTB === null
+      ? t('upgrade.add', purchase)
+      : t('upgrade.replace', { ...purchase, oldSize: tb(oldSizeTB) })
+
+  return (
+    <Card title={t('upgrade.title')} testID="upgrade">
+      <Text className="type-body">
+        <Emphasis text={text} />
+      </Text>
+      <Button
+        label={t('upgrade.apply')}
+        onPress={() => setBaySize(bayIndex, newSizeTB)}
+        testID="nas-upgrade"
+      />
+    </Card>
+  )
+}

@@ -1,0 +1,21 @@
+import { drivesBeyond, type Bay } from '@/engine'
+import { askToConfirm } from '@/lib/confirm'
+import type { Words } from '@/lib/i18n/words'
+import { changeNas, useNasStore } from '@/stores/nasStore'
+
+/** Sets the bays, after a confirmation that names any drives that no longer fit. */
+export function changeBays({ t, tb }: Words, bays: Bay[]): void {
+  const dropped = drivesBeyond(useNasStore.getState().bays, bays.length)
+  const apply = (): void => changeNas({ bays })
+  if (dropped.length === 0) return apply()
+
+  askToConfirm({
+    title: t('removal.title', { count: dropped.length }),
+    message: dropped
+      .map(({ index, sizeTB }) => t('bay.holding', { number: index + 1, size: tb(sizeTB) }))
+      .join('\n'),
+    acceptLabel: t('removal.accept'),
+    cancelLabel: t('action.cancel'),
+    onAccept: apply,
+  })
+}

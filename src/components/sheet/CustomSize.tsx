@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react'
+import { Text, TextInput, View } from 'react-native'
+import { SIZE_RANGE_TB } from '@/engine'
+import { useWords } from '@/lib/i18n/words'
+import { readSize, type SizeProblem } from '@/lib/readSize'
+import { announce } from '@/lib/screenReader'
+import { usePalette } from '@/lib/usePalette'
+import Button from '../Button'
+
+interface Props {
+  /** The size in use, when it is not a preset. */
+  initialTB: number | null
+  onPick: (sizeTB: number) => void
+}
+
+export default function CustomSize({ initialTB, onPick }: Props): ReactNode {
+  const { t, number, tb } = useWords()
+  const palette = usePalette()
+  const [text, setText] = useState(initialTB === null ? '' : number(initialTB))
+  const [problem, setProblem] = useState<SizeProblem | null>(null)
+
+  const explain = (cause: SizeProblem): string =>
+    t(`size.${cause}`, {
+      min: number(SIZE_RANGE_TB.min),
+      max: tb(SIZE_RANGE_TB.max),
+      example: number(7.68),
+      fraction: number(0.6),
+    })
+
+  const submit = (): void => {
+    const reading = readSize(text)
+    if ('sizeTB' in reading) return onPick(reading.sizeTB)
+    setProblem(reading.problem)
+    announce(explain(reading.problem))
+  }
+
+  return (
+    <View className="gap-1 pt-3">
+      <Text aria-hidden className="type-caption">
+        {t('size.custom')}
+      </Text>
+      <View className="flex-row gap-1.5">
+        <TextInput
+          aria-label={t('size.custom')}
+          value={text}
+          onChangeText={(typed) => {
+            setText(typed)
+            setProblem(null)
+          }}
+          onSubmitEditing={submit}
+          submitBehavior="submit"
+          inputMode="decimal"
+          selectTextOnFocus
+          disableFullscreenUI
+          placeholder={`${number(SIZE_RANGE_TB.min)}–${number(SIZE_RANGE_TB.max)}`}
+          placeholderTextColor={palette.muted}
+          testID="custom-size"
+          className={`type-section min-h-touch min-w-0 flex-1 rounded-field border bg-field px-3 ${problem ? 'border-error' : 'border-border'}`}
+        />
+        <Button label={t('size.apply')} onPress={submit} testID="custom-size-apply" />
+      </View>
+      {problem && (
+        <Text testID="custom-size-error" className="type-note text-error">
+          {explain(problem)}
+        </Text>
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,94 @@
+import { useRef, type ReactNode } from 'react'
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  Text,
+  View,
+} from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useWords } from '@/lib/i18n/words'
+import { moveFocusTo } from '@/lib/screenReader'
+import { useMotion } from '@/lib/useMotion'
+import { usePanes } from '@/lib/usePanes'
+import IconButton from '../IconButton'
+import SwipeArea from './SwipeArea'
+import { useSheetOffset } from './useSheetOffset'
+
+interface Props {
+  title: string
+  subtitle?: string
+  /** Stays in view, above the keyboard, while the choices scroll. */
+  footer?: ReactNode
+  onClose: () => void
+  children: ReactNode
+}
+
+export default function Sheet({ title, subtitle, footer, onClose, children }: Props): ReactNode {
+  const { t } = useWords()
+  const insets = useSafeAreaInsets()
+  const { first: padding } = usePanes()
+  const motion = useMotion()
+  const { offset, onMove, onRelease } = useSheetOffset(onClose)
+  const heading = useRef<View>(null)
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={motion ? 'fade' : 'none'}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={title}
+      onShow={() => moveFocusTo(heading.current)}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, justifyContent: 'flex-end' }}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          testID="sheet-backdrop"
+          className="absolute inset-0 bg-scrim"
+        />
+        <View className="shrink wide:w-1/2 wide:pr-gutter" style={{ marginTop: insets.top + 16 }}>
+          <Animated.View style={{ flexShrink: 1, transform: [{ translateY: offset }] }}>
+            <View
+              testID="sheet"
+              onAccessibilityEscape={onClose}
+              className="shrink rounded-t-sheet bg-card"
+              style={{ ...padding, paddingBottom: insets.bottom + 12 }}
+            >
+              <SwipeArea onMove={onMove} onRelease={onRelease}>
+                <View className="mt-2 h-1 w-9 self-center rounded-full bg-muted" />
+                <View className="-mr-2.5 flex-row items-center">
+                  <View
+                    ref={heading}
+                    accessible
+                    role="heading"
+                    tabIndex={-1}
+                    className="flex-1 flex-row flex-wrap items-center gap-x-3 outline-none"
+                  >
+                    <Text className="type-section max-w-full">{title}</Text>
+                    {subtitle && <Text className="type-note max-w-full">{subtitle}</Text>}
+                  </View>
+                  <IconButton
+                    icon="cross"
+                    label={t('action.close')}
+                    onPress={onClose}
+                    testID="sheet-close"
+                  />
+                </View>
+              </SwipeArea>
+              <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+              {footer}
+            </View>
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  )
+}

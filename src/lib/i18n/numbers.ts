@@ -1,0 +1,34 @@
+import { clamp } from '@/engine'
+
+export interface NumberFormats {
+  number(value: number): string
+  tb(sizeTB: number): string
+  signed(value: number): string
+  signedTB(sizeTB: number): string
+  tib(sizeTiB: number): string
+  percent(share: number): string
+}
+
+/** What is neither certain nor impossible never rounds to 100% or 0%. */
+const UNCERTAIN = { min: 0.001, max: 0.999 }
+
+export function numberFormats(locale: string, units: { tb: string; tib: string }): NumberFormats {
+  const formatter = (options: Intl.NumberFormatOptions): ((value: number) => string) =>
+    new Intl.NumberFormat(locale, options).format
+  const number = formatter({ maximumFractionDigits: 3 })
+  const twoDecimals = formatter({ minimumFractionDigits: 2, maximumFractionDigits: 2 })
+  const percent = formatter({ style: 'percent', maximumFractionDigits: 1 })
+
+  // Hermes on iOS has no signDisplay.
+  const signed = (value: number): string =>
+    `${value > 0 ? '+' : value < 0 ? '−' : '±'}${number(Math.abs(value))}`
+
+  return {
+    number,
+    signed,
+    tb: (sizeTB) => `${number(sizeTB)} ${units.tb}`,
+    signedTB: (sizeTB) => `${signed(sizeTB)} ${units.tb}`,
+    tib: (sizeTiB) => `${twoDecimals(sizeTiB)} ${units.tib}`,
+    percent: (share) => percent(share > 0 && share < 1 ? clamp(share, UNCERTAIN) : share),
+  }
+}

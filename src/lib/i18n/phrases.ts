@@ -1,0 +1,67 @@
+import type {
+  ClassicConfig,
+  ClassicError,
+  FailureOutcome,
+  Geometry,
+  NasConfig,
+  NasError,
+  Result,
+} from '@/engine'
+import { TOPIC_NAMES, type Topic } from '../names'
+import { LANGUAGE_NAMES, type LanguageChoice } from './languages'
+import type { Words } from './words'
+
+export function failureCount({ t }: Words, { failuresMin, failuresMax }: Result): string {
+  if (failuresMax === 0) return t('failures.none')
+  return failuresMin === failuresMax
+    ? t('failures.count', { count: failuresMin })
+    : t('failures.range', { min: failuresMin, count: failuresMax })
+}
+
+export function toleranceNote({ t }: Words, topic: Topic, result: Result): string {
+  const { failuresMin: min, failuresMax: max } = result
+  if (topic === 'RAID0' || topic === 'JBOD') return t(`tolerance.${topic}`)
+  return min === max ? t('tolerance.any', { count: min }) : t('tolerance.depends', { min, max })
+}
+
+export function resultSummary(words: Words, result: Result): string {
+  return words.t('result.summary', {
+    usable: words.tb(result.usableTB),
+    raw: words.tb(result.rawTB),
+    efficiency: words.percent(result.efficiency),
+  })
+}
+
+export function classicReason({ t }: Words, config: ClassicConfig, error: ClassicError): string {
+  return t(`classicError.${error.code}`, {
+    level: TOPIC_NAMES[config.level],
+    count: error.limit,
+  })
+}
+
+export function nasReason({ t }: Words, config: NasConfig, error: NasError): string {
+  return t(`nasError.${error.code}`, { system: TOPIC_NAMES[config.system], count: error.limit })
+}
+
+export function arrayStatus({ t }: Words, { groups }: Geometry, outcome: FailureOutcome): string {
+  const { lostGroups } = outcome
+  if (lostGroups.length === 0) return t('strip.running')
+  if (groups === 1) return t('strip.lost')
+  const numbers = lostGroups.map((group) => group + 1).join(', ')
+  return t(lostGroups.length === 1 ? 'strip.lostInGroup' : 'strip.lostInGroups', { numbers })
+}
+
+export function arrayOutlook({ t }: Words, config: ClassicConfig, outcome: FailureOutcome): string {
+  const { lostGroups, fatalDrives, remainingDrives: count } = outcome
+  if (lostGroups.length > 0) {
+    return t(config.level === 'JBOD' && count > 0 ? 'strip.partlyLost' : 'strip.allLost')
+  }
+  if (count === 1) return t('strip.lastDrive')
+  if (fatalDrives === 0) return t('strip.noneFatal', { count })
+  if (fatalDrives === count) return t('strip.allFatal', { count })
+  return t('strip.someFatal', { fatal: fatalDrives, count })
+}
+
+export function languageName({ t }: Words, choice: LanguageChoice): string {
+  return choice === 'system' ? t('learn.systemLanguage') : LANGUAGE_NAMES[choice]
+}

@@ -1,0 +1,45 @@
+// Hermes has no Intl.PluralRules, and without it i18next picks wrong Russian plurals.
+import 'intl-pluralrules'
+import { createInstance, type TFunction } from 'i18next'
+import { createContext, use } from 'react'
+import { CATALOGUES, type Catalogue } from '@/locales'
+import type { Locale } from './languages'
+import { numberFormats, type NumberFormats } from './numbers'
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: Catalogue }
+  }
+}
+
+/** Everything that turns a code or a number into text, in one language. */
+export interface Words extends NumberFormats {
+  t: TFunction
+}
+
+/** Stands in for a figure while the setup is invalid. */
+export const NO_FIGURE = '—'
+
+export function wordsFor({ language, numberLocale }: Locale): Words {
+  const i18next = createInstance()
+  void i18next.init({
+    lng: language,
+    fallbackLng: 'en',
+    resources: {
+      en: { translation: CATALOGUES.en() },
+      [language]: { translation: CATALOGUES[language]() },
+    },
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  })
+  const { t } = i18next
+  return { t, ...numberFormats(numberLocale, { tb: t('unit.tb'), tib: t('unit.tib') }) }
+}
+
+export const WordsContext = createContext<Words | null>(null)
+
+export function useWords(): Words {
+  const words = use(WordsContext)
+  if (!words) throw new Error('useWords needs a WordsProvider above it')
+  return words
+}

@@ -1,0 +1,17 @@
+import type { View } from 'react-native'
+
+const liveRegion = document.body.appendChild(document.createElement('div'))
+liveRegion.setAttribute('aria-live', 'polite')
+liveRegion.className = 'sr-only'
+
+export function announce(text: string): void {
+  liveRegion.textContent = text
+}
+
+export function moveFocusTo(view: View | null): void {
+  view?.focus()
+}
+
+export function declareLanguage(language: string): void {
+  document.documentElement.lang = language
+}

@@ -1,0 +1,55 @@
+import type { z } from 'zod/v3'
+import type { StoreApi } from 'zustand'
+import type { KeyValueStorage } from './deviceStorage'
+
+export interface StoredRecord {
+  /** Fills the store from storage, or with its defaults, and writes nothing. */
+  restore(): Promise<void>
+  /** Calls `onChange` after each change to the store, until the returned function is called. */
+  watch(onChange: () => void): () => void
+  /** Writes the store if it has changed since its last good write. */
+  save(): void
+}
+
+export function storedRecord<T>(
+  storage: KeyValueStorage,
+  key: string,
+  schema: z.ZodType<T>,
+  store: StoreApi<T>,
+): StoredRecord {
+  let unsaved = false
+  let writes = Promise.resolve()
+
+  async function read(): Promise<T> {
+    try {
+      const json = await storage.get(key)
+      return json === null ? store.getInitialState() : schema.parse(JSON.parse(json))
+    } catch {
+      return store.getInitialState()
+    }
+  }
+
+  async function write(): Promise<void> {
+    if (!unsaved) return
+    unsaved = false
+    const value = store.getState()
+    try {
+      await (value === null ? storage.remove(key) : storage.set(key, JSON.stringify(value)))
+    } catch {
+      unsaved = true
+    }
+  }
+
+  return {
+    restore: async () => store.setState(await read(), true),
+    watch: (onChange) =>
+      store.subscribe(() => {
+        unsaved = true
+        onChange()
+      }),
+    save: () => {
+      // One write at a time, so that a slow one cannot land on top of a later one.
+      if (unsaved) writes = writes.then(write)
+    },
+  }
+}

@@ -1,0 +1,36 @@
+import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native'
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack'
+import { useEffect } from 'react'
+import type { Topic } from './names'
+import type { StackRoutes, TabRoutes } from './routes'
+import { usePanes } from './usePanes'
+
+interface InfoPane {
+  topic: Topic | undefined
+  show: (topic: Topic) => void
+  hide: () => void
+}
+
+/** A tab's info sheet: a pane beside the results where there is room, else a pushed screen. */
+export function useInfoPane(): InfoPane {
+  const navigation = useNavigation<NativeStackNavigationProp<StackRoutes & TabRoutes>>()
+  const { name: from, params } = useRoute<RouteProp<TabRoutes>>()
+  const { twoPanes } = usePanes()
+  const topic = params?.topic
+
+  // Rotating to one pane carries an open sheet over; InfoScreen carries it back.
+  useEffect(() => {
+    if (twoPanes || !topic) return
+    navigation.setParams({ topic: undefined })
+    if (navigation.isFocused()) navigation.navigate('info', { topic, from })
+  }, [twoPanes, topic, from, navigation])
+
+  return {
+    topic: twoPanes ? topic : undefined,
+    show: (chosen) =>
+      twoPanes
+        ? navigation.setParams({ topic: chosen })
+        : navigation.navigate('info', { topic: chosen, from }),
+    hide: () => navigation.setParams({ topic: undefined }),
+  }
+}

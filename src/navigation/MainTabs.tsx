@@ -1,0 +1,30 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { useState, type ReactNode } from 'react'
+import type { TabRoutes } from '@/lib/routes'
+import ClassicScreen from '@/screens/ClassicScreen'
+import LearnScreen from '@/screens/LearnScreen'
+import NasScreen from '@/screens/NasScreen'
+import { changePrefs, usePrefsStore } from '@/stores/prefsStore'
+import TabBar from './TabBar'
+
+const Tabs = createBottomTabNavigator<TabRoutes>()
+
+const lastTab = (): keyof TabRoutes => usePrefsStore.getState().tab
+
+export default function MainTabs(): ReactNode {
+  const [firstTab] = useState(lastTab)
+  return (
+    <Tabs.Navigator
+      initialRouteName={firstTab}
+      screenOptions={{ headerShown: false }}
+      screenListeners={({ route }) => ({ focus: () => changePrefs({ tab: route.name }) })}
+      tabBar={({ state, navigation }) => (
+        <TabBar index={state.index} onPick={navigation.navigate} />
+      )}
+    >
+      <Tabs.Screen name="classic" component={ClassicScreen} />
+      <Tabs.Screen name="nas" component={NasScreen} />
+      <Tabs.Screen name="learn" component={LearnScreen} />
+    </Tabs.Navigator>
+  )
+}

@@ -1,0 +1,36 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs'
+import { use, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { TABS, type Tab } from '@/lib/routes'
+import { usePanes } from '@/lib/usePanes'
+import TabButton from './TabButton'
+
+interface Props {
+  index: number
+  onPick: (tab: Tab) => void
+}
+
+/** With two panes it lies under the first alone, which keeps the middle tab off the fold. */
+export default function TabBar({ index, onPick }: Props): ReactNode {
+  const { twoPanes } = usePanes()
+  const { left, right, bottom } = useSafeAreaInsets()
+  const reportHeight = use(BottomTabBarHeightCallbackContext)
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      className="wide:absolute wide:bottom-0 wide:left-0 wide:w-1/2 wide:pr-gutter"
+    >
+      <View
+        role="tablist"
+        className="flex-row justify-around border-t border-border bg-page"
+        style={{ paddingLeft: left, paddingRight: twoPanes ? 0 : right, paddingBottom: bottom }}
+      >
+        {TABS.map((tab, position) => (
+          <TabButton key={tab} tab={tab} active={position === index} onPick={onPick} />
+        ))}
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react'
+import { Platform, Pressable, Text, View } from 'react-native'
+import Icon, { type IconName } from '@/components/Icon'
+import { useWords } from '@/lib/i18n/words'
+import type { Tab } from '@/lib/routes'
+
+const ICONS: Record<Tab, IconName> = { classic: 'array', nas: 'enclosure', learn: 'book' }
+
+// VoiceOver gives the tab role no voice.
+const ROLE = Platform.OS === 'ios' ? 'button' : 'tab'
+
+interface Props {
+  tab: Tab
+  active: boolean
+  onPick: (tab: Tab) => void
+}
+
+export default function TabButton({ tab, active, onPick }: Props): ReactNode {
+  const { t } = useWords()
+  return (
+    <Pressable
+      role={ROLE}
+      aria-selected={active}
+      onPress={() => onPick(tab)}
+      testID={`tab-${tab}`}
+      className="min-w-[28%] shrink items-center gap-0.5 pb-1.5 pt-1 active:opacity-60"
+    >
+      <View
+        className={`h-[3px] w-[18px] rounded-full ${active ? 'bg-accent' : 'bg-transparent'}`}
+      />
+      <Icon name={ICONS[tab]} color={active ? 'accent' : 'muted'} size={26} />
+      <Text className={`type-caption text-center ${active ? 'text-accent' : 'text-muted'}`}>
+        {t(`tab.${tab}`)}
+      </Text>
+    </Pressable>
+  )
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react'
+import Card from '@/components/Card'
+import ClassicAnnouncer from '@/components/classic/ClassicAnnouncer'
+import ClassicInfoPane from '@/components/classic/ClassicInfoPane'
+import ClassicInputs from '@/components/classic/ClassicInputs'
+import ClassicPicker, { type ClassicPickerName } from '@/components/classic/ClassicPicker'
+import ClassicResults from '@/components/classic/ClassicResults'
+import ClassicTitle from '@/components/classic/ClassicTitle'
+import DockedPane from '@/components/classic/DockedPane'
+import WorkingCard from '@/components/classic/WorkingCard'
+import Pane from '@/components/layout/Pane'
+import Screen from '@/components/layout/Screen'
+import { useInfoPane } from '@/lib/useInfoPane'
+import { usePanes } from '@/lib/usePanes'
+import { usePicker } from '@/lib/usePicker'
+
+export default function ClassicScreen(): ReactNode {
+  const { twoPanes } = usePanes()
+  const { topic, show, hide } = useInfoPane()
+  const { shown, open, close } = usePicker<ClassicPickerName>()
+  const title = <ClassicTitle onInfo={show} />
+  const inputs = <ClassicInputs onOpen={open} />
+
+  return (
+    <>
+      {twoPanes ? (
+        <Screen>
+          {topic ? (
+            <ClassicInfoPane onBack={hide} />
+          ) : (
+            <Pane>
+              {title}
+              <Card>{inputs}</Card>
+              <WorkingCard />
+            </Pane>
+          )}
+          <Pane side="second">
+            <ClassicResults />
+          </Pane>
+        </Screen>
+      ) : (
+        <Screen>
+          <DockedPane inputs={inputs}>
+            {title}
+            <ClassicResults />
+            <WorkingCard />
+          </DockedPane>
+        </Screen>
+      )}
+      {shown && <ClassicPicker name={shown} onClose={close} />}
+      <ClassicAnnouncer />
+    </>
+  )
+}

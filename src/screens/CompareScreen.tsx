@@ -1,0 +1,22 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+import type { ReactNode } from 'react'
+import BackTitle from '@/components/layout/BackTitle'
+import Pane from '@/components/layout/Pane'
+import Screen from '@/components/layout/Screen'
+import ComparisonList from '@/components/nas/ComparisonList'
+import { useWords } from '@/lib/i18n/words'
+import type { StackRoutes } from '@/lib/routes'
+
+type Props = NativeStackScreenProps<StackRoutes, 'compare'>
+
+export default function CompareScreen({ navigation }: Props): ReactNode {
+  const { t } = useWords()
+  const goBack = (): void => navigation.popTo('tabs')
+  return (
+    <Screen>
+      <Pane side="both" header={<BackTitle title={t('compare.title')} onBack={goBack} />}>
+        <ComparisonList onPicked={goBack} />
+      </Pane>
+    </Screen>
+  )
+}

@@ -1,0 +1,24 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+import { useEffect, type ReactNode } from 'react'
+import Screen from '@/components/layout/Screen'
+import InfoPane from '@/components/learn/InfoPane'
+import type { StackRoutes } from '@/lib/routes'
+import { usePanes } from '@/lib/usePanes'
+
+type Props = NativeStackScreenProps<StackRoutes, 'info'>
+
+export default function InfoScreen({ navigation, route }: Props): ReactNode {
+  const { topic, from } = route.params
+  const { twoPanes } = usePanes()
+
+  // With room for two panes the sheet moves into the tab that opened it, beside the results.
+  useEffect(() => {
+    if (twoPanes) navigation.popTo('tabs', { screen: from, params: { topic } })
+  }, [twoPanes, topic, from, navigation])
+
+  return (
+    <Screen>
+      <InfoPane topic={topic} onBack={navigation.goBack} />
+    </Screen>
+  )
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react'
+import { Text } from 'react-native'
+import Card from '@/components/Card'
+import FieldGrid from '@/components/fields/FieldGrid'
+import SelectField from '@/components/fields/SelectField'
+import Pane from '@/components/layout/Pane'
+import Screen from '@/components/layout/Screen'
+import TabTitle from '@/components/layout/TabTitle'
+import Disclaimers from '@/components/learn/Disclaimers'
+import InfoSheet from '@/components/learn/InfoSheet'
+import LanguagePicker from '@/components/learn/LanguagePicker'
+import TopicList from '@/components/learn/TopicList'
+import { LEVELS, SYSTEMS } from '@/engine'
+import { languageName } from '@/lib/i18n/phrases'
+import { useWords } from '@/lib/i18n/words'
+import { TOPIC_NAMES } from '@/lib/names'
+import { useInfoPane } from '@/lib/useInfoPane'
+import { usePanes } from '@/lib/usePanes'
+import { usePicker } from '@/lib/usePicker'
+import { usePrefsStore } from '@/stores/prefsStore'
+
+export default function LearnScreen(): ReactNode {
+  const words = useWords()
+  const { t } = words
+  const language = usePrefsStore((prefs) => prefs.language)
+  const { twoPanes } = usePanes()
+  const { topic: chosen, show } = useInfoPane()
+  const topic = twoPanes ? (chosen ?? LEVELS[0]) : undefined
+  const { shown, open, close } = usePicker<'language'>()
+
+  return (
+    <Screen>
+      <Pane>
+        <TabTitle tab="learn" />
+        <TopicList title={t('learn.levels')} topics={LEVELS} shown={topic} onOpen={show} />
+        <TopicList title={t('learn.systems')} topics={SYSTEMS} shown={topic} onOpen={show} />
+        <Card>
+          <FieldGrid>
+            <SelectField
+              label={t('learn.language')}
+              value={languageName(words, language)}
+              fullRow
+              onOpen={(opener) => open('language', opener)}
+              testID="learn-language"
+            />
+          </FieldGrid>
+        </Card>
+        <Disclaimers />
+      </Pane>
+      {topic && (
+        <Pane key={topic} side="second">
+          <Text role="heading" className="type-figure py-1.5">
+            {TOPIC_NAMES[topic]}
+          </Text>
+          <InfoSheet topic={topic} />
+        </Pane>
+      )}
+      {shown && <LanguagePicker onClose={close} />}
+    </Screen>
+  )
+}

@@ -1,0 +1,90 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native'
+import type { ReactNode } from 'react'
+import Button from '@/components/Button'
+import Pane from '@/components/layout/Pane'
+import Screen from '@/components/layout/Screen'
+import TabTitle from '@/components/layout/TabTitle'
+import InfoPane from '@/components/learn/InfoPane'
+import BaselineCard from '@/components/nas/BaselineCard'
+import BayGrid from '@/components/nas/BayGrid'
+import DriveDrawing from '@/components/nas/DriveDrawing'
+import NasAdvice from '@/components/nas/NasAdvice'
+import NasAnnouncer from '@/components/nas/NasAnnouncer'
+import NasErrorNotice from '@/components/nas/NasErrorNotice'
+import NasInputs from '@/components/nas/NasInputs'
+import NasPicker, { type NasPickerName } from '@/components/nas/NasPicker'
+import NasResultCard from '@/components/nas/NasResultCard'
+import UpgradeCard from '@/components/nas/UpgradeCard'
+import { useWords } from '@/lib/i18n/words'
+import type { StackRoutes } from '@/lib/routes'
+import { useInfoPane } from '@/lib/useInfoPane'
+import { usePanes } from '@/lib/usePanes'
+import { usePicker } from '@/lib/usePicker'
+import { useNasStore } from '@/stores/nasStore'
+
+export default function NasScreen(): ReactNode {
+  const { t } = useWords()
+  const navigation = useNavigation<NavigationProp<StackRoutes>>()
+  const system = useNasStore((config) => config.system)
+  const { twoPanes } = usePanes()
+  const { topic, show, hide } = useInfoPane()
+  const { shown, open, close } = usePicker<NasPickerName>()
+
+  const title = <TabTitle tab="nas" topic={system} onInfo={show} />
+  const findings = (
+    <>
+      <DriveDrawing />
+      <NasAdvice />
+      <UpgradeCard />
+    </>
+  )
+  const actions = (
+    <>
+      <BaselineCard />
+      <Button
+        kind="outlined"
+        label={t('compare.open')}
+        onPress={() => navigation.navigate('compare')}
+        testID="nas-compare"
+      />
+    </>
+  )
+
+  return (
+    <>
+      {twoPanes ? (
+        <Screen>
+          {topic ? (
+            <InfoPane topic={system} onBack={hide} />
+          ) : (
+            <Pane>
+              {title}
+              <NasInputs onOpen={open} />
+              <BayGrid onOpen={open} />
+              {actions}
+            </Pane>
+          )}
+          <Pane side="second">
+            <NasResultCard />
+            <NasErrorNotice />
+            {findings}
+          </Pane>
+        </Screen>
+      ) : (
+        <Screen>
+          <Pane>
+            {title}
+            <NasResultCard />
+            <NasInputs onOpen={open} />
+            <NasErrorNotice />
+            <BayGrid onOpen={open} />
+            {findings}
+            {actions}
+          </Pane>
+        </Screen>
+      )}
+      {shown !== undefined && <NasPicker name={shown} onClose={close} />}
+      <NasAnnouncer />
+    </>
+  )
+}
