@@ -12,21 +12,22 @@ const DOTS = {
   strokeDasharray: '0.1 5',
 } as const
 const BARS = { x2: '100%', y1: HEIGHT / 2, y2: HEIGHT / 2, strokeWidth: HEIGHT }
+const ALONG_THE_FOOT = { position: 'absolute', bottom: 0, left: 0 } as const
 
 interface Props {
   role: Role
 }
 
 /**
- * A band in a role's colour and pattern: solid, dots, upright stripes or a diagonal hatch.
+ * A band along the foot of its parent: solid, dots, upright stripes or a diagonal hatch.
  * Dashed lines draw the patterns, since an SVG pattern needs an id that is unique on the page.
  */
 export default function RoleFill({ role }: Props): ReactNode {
   const palette = usePalette()
-  if (role === 'data') return <View className="h-2.5 w-full bg-data" />
+  if (role === 'data') return <View className="absolute inset-x-0 bottom-0 h-2.5 bg-data" />
 
   return (
-    <Svg aria-hidden width="100%" height={HEIGHT}>
+    <Svg aria-hidden width="100%" height={HEIGHT} style={ALONG_THE_FOOT}>
       {role === 'parity' && (
         <>
           <Line {...DOTS} x1={2} y1={2.8} y2={2.8} stroke={palette.parity} />

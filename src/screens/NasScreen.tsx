@@ -40,13 +40,13 @@ export default function NasScreen(): ReactNode {
   )
   const actions = (
     <>
-      <BaselineCard />
       <Button
         kind="outlined"
         label={t('compare.open')}
         onPress={() => navigation.navigate('compare')}
         testID="nas-compare"
       />
+      <BaselineCard />
     </>
   )
 

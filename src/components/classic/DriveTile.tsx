@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { Pressable, Text, View } from 'react-native'
+import { Pressable, Text } from 'react-native'
 import type { Role } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { toggleDrive, useFailedDrivesStore } from '@/stores/failedDrivesStore'
@@ -30,16 +30,16 @@ export default function DriveTile(props: Props): ReactNode {
       accessibilityHint={t('drive.hint')}
       onPress={() => toggleDrive(drive)}
       testID={`drive-${drive + 1}`}
-      className={`items-center overflow-hidden rounded-md border pt-1.5 active:opacity-60 ${failed ? 'border-dashed border-error bg-error-tint' : ROLE_FRAMES[role]}`}
+      className={`items-center overflow-hidden rounded-md border pb-3.5 pt-1.5 active:opacity-60 ${failed ? 'border-dashed border-error bg-error-tint' : ROLE_FRAMES[role]}`}
       style={{ minWidth }}
     >
       <Text className={failed ? 'type-strong text-error' : 'type-strong'}>
         {failed ? '×' : number}
       </Text>
-      <Text className={failed ? 'type-tiny mb-1 text-error' : 'type-tiny mb-1'}>
+      <Text className={failed ? 'type-tiny text-error' : 'type-tiny'}>
         {t(failed ? 'tile.failed' : `tile.${role}`)}
       </Text>
-      <View className="h-2.5 self-stretch">{!failed && <RoleFill role={role} />}</View>
+      {!failed && <RoleFill role={role} />}
     </Pressable>
   )
 }

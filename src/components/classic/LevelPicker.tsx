@@ -29,7 +29,7 @@ export default function LevelPicker({ config, onClose }: Props): ReactNode {
             key={level}
             name={TOPIC_NAMES[level]}
             detail={describe(words, option, result)}
-            figure={result.valid ? tb(result.usableTB) : undefined}
+            figure={result.valid ? tb(result.usableTB) : null}
             chosen={level === config.level}
             onPress={() => {
               changeClassic(option)

@@ -11,11 +11,11 @@ export default function StripHeader(): ReactNode {
   const report = useFailureReport()
 
   return (
-    <View className="-mb-2 -mt-2.5 min-h-touch flex-row flex-wrap items-center gap-x-2">
+    <View className="-mb-2 -mt-2.5 flex-row flex-wrap items-center gap-x-2">
       <Text role="heading" className="type-section">
         {t('strip.title')}
       </Text>
-      <View className="min-w-[60%] flex-1 flex-row items-center justify-end gap-x-2">
+      <View className="min-h-touch min-w-[60%] flex-1 flex-row items-center justify-end gap-x-2">
         {report ? (
           <>
             <Badge text={report.status} tone={report.lost ? 'bad' : 'good'} testID="array-status" />

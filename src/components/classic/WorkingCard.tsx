@@ -45,7 +45,7 @@ export default function WorkingCard(): ReactNode {
         <>
           <WorkingLine
             label={t('result.zfsEstimate')}
-            how={t('working.estimate', { divisor: ZFS_RESERVE_DIVISOR })}
+            how={t('working.estimate', { size: tib(reportedTiB), divisor: ZFS_RESERVE_DIVISOR })}
             figure={tib(zfsEstimateTiB)}
           />
           <WorkingLine

@@ -10,7 +10,7 @@ interface Props {
 /** Half a row of a FieldGrid, or more when large text needs it. The control speaks the label. */
 export default function Field({ label, fullRow, children }: Props): ReactNode {
   return (
-    <View className={`max-w-full gap-1 px-1 ${fullRow ? 'min-w-full' : 'min-w-[50%]'}`}>
+    <View className={`max-w-full grow gap-1 px-1 pb-1.5 ${fullRow ? 'min-w-full' : 'min-w-[50%]'}`}>
       <Text aria-hidden className="type-caption">
         {label}
       </Text>

@@ -6,5 +6,11 @@ interface Props {
 }
 
 export default function FieldGrid({ children }: Props): ReactNode {
-  return <View className="-mx-1 flex-row flex-wrap items-end gap-y-1.5">{children}</View>
+  return (
+    <View className="-mx-1 -mb-1.5 flex-row flex-wrap items-end">
+      {children}
+      {/* Holds a last, odd field to half a row. */}
+      <View className="min-w-[50%] grow" />
+    </View>
+  )
 }

@@ -23,7 +23,7 @@ export default function Headline({ result, tab }: Props): ReactNode {
   return (
     <View className="flex-row flex-wrap justify-between gap-2">
       <View className="max-w-full grow justify-between">
-        <View className="flex-row flex-wrap gap-x-3">
+        <View className="flex-row flex-wrap gap-x-4">
           <View accessible className="max-w-full grow">
             <Text className="type-caption">{t('result.usable')}</Text>
             <View className="min-h-[50px] justify-center">
@@ -40,7 +40,7 @@ export default function Headline({ result, tab }: Props): ReactNode {
               </FigureText>
             </View>
           </View>
-          <View accessible className="min-w-[72px] max-w-full">
+          <View accessible className="max-w-full grow">
             <Text className="type-caption">{t('result.raw')}</Text>
             <View className="min-h-[50px] justify-center">
               <FigureText className={long ? 'type-section' : 'type-figure'} testID={`${tab}-raw`}>

@@ -22,7 +22,7 @@ export default function BayGrid({ onOpen }: Props): ReactNode {
   const narrow = roomy && bays.length > MOST_IN_FOUR_COLUMNS
 
   return (
-    <Card title={t('field.bays')}>
+    <Card title={t('field.drives')}>
       <View className="-mx-0.5 flex-row flex-wrap">
         {bays.map(({ index, sizeTB }) => (
           <BayField key={index} index={index} sizeTB={sizeTB} narrow={narrow} onOpen={onOpen} />

@@ -18,8 +18,9 @@ export default function ComparisonRow({ config, result, chosen, onPress }: Props
     <OptionRow
       name={TOPIC_NAMES[config.system]}
       detail={describe(words, config, result)}
-      figure={result.valid ? words.tb(result.usableTB) : undefined}
+      figure={result.valid ? words.tb(result.usableTB) : null}
       chosen={chosen}
+      framed
       onPress={onPress}
       testID={`compare-${config.system}`}
     />

@@ -14,10 +14,9 @@ interface Props {
 
 function DriveBar({ number, largestTB, segments, half }: Props): ReactNode {
   const { t, tb } = useWords()
-  const caption = segments.map(({ role, sizeTB }) => t(`drawing.${role}`, { size: tb(sizeTB) }))
 
   return (
-    <View className={`flex-row gap-1 px-1.5 ${half ? 'w-1/2' : 'w-full pb-1'}`}>
+    <View className={`flex-row gap-1 px-1.5 ${half ? 'w-1/2' : 'w-full pb-1.5'}`}>
       <Text aria-hidden className="type-strong min-w-[18px] text-[12px]">
         {number}
       </Text>
@@ -29,16 +28,20 @@ function DriveBar({ number, largestTB, segments, half }: Props): ReactNode {
               accessible
               role="img"
               aria-label={t('drive.spoken', { number, size: tb(sizeTB), role: t(`role.${role}`) })}
-              className={`overflow-hidden rounded-sm border ${ROLE_FRAMES[role]}`}
+              className={`h-3 overflow-hidden rounded-sm border ${ROLE_FRAMES[role]}`}
               style={{ width: `${(sizeTB / largestTB) * 100}%` }}
             >
               <RoleFill role={role} />
             </View>
           ))}
         </View>
-        <Text aria-hidden className={half ? 'type-tiny' : 'type-caption'}>
-          {caption.join(' · ')}
-        </Text>
+        <View aria-hidden className="flex-row flex-wrap gap-x-2">
+          {segments.map(({ role, sizeTB }) => (
+            <Text key={role} className={half ? 'type-tiny max-w-full' : 'type-caption max-w-full'}>
+              {t(`drawing.${role}`, { size: tb(sizeTB) })}
+            </Text>
+          ))}
+        </View>
       </View>
     </View>
   )

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { Text, View } from 'react-native'
 import { drivesIn, ROLES } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
+import { usePanes } from '@/lib/usePanes'
 import { selectNasResult, useNasStore } from '@/stores/nasStore'
 import Card from '../Card'
 import DriveBar from './DriveBar'
@@ -11,6 +12,7 @@ const MOST_IN_ONE_COLUMN = 10
 
 export default function DriveDrawing(): ReactNode {
   const { t } = useWords()
+  const { twoPanes } = usePanes()
   const drives = drivesIn(useNasStore((config) => config.bays))
   const { valid, segments } = useNasStore(selectNasResult)
   if (!valid) return null
@@ -21,7 +23,15 @@ export default function DriveDrawing(): ReactNode {
   )
 
   return (
-    <Card title={t('drawing.title')} testID="nas-drawing">
+    <Card testID="nas-drawing">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <Text role="heading" className="type-section max-w-full grow">{t('drawing.title')}</Text>
+      <View aria-hidden className="max-w-full flex-row flex-wrap gap-x-3 gap-y-1">
+        {roles.map((role) => (
+          <RoleKey key={role} role={role} />
+        ))}
+      </View>
+</View>
       <View className="-mx-1.5 flex-row flex-wrap gap-y-0.5">
         {drives.map(({ index }, position) => (
           <DriveBar
@@ -29,13 +39,8 @@ export default function DriveDrawing(): ReactNode {
             number={index + 1}
             largestTB={largestTB}
             segments={segments[position]}
-            half={drives.length > MOST_IN_ONE_COLUMN}
+            half={twoPanes && drives.length > MOST_IN_ONE_COLUMN}
           />
-        ))}
-      </View>
-      <View aria-hidden className="flex-row flex-wrap gap-x-4 gap-y-1">
-        {roles.map((role) => (
-          <RoleKey key={role} role={role} />
         ))}
       </View>
     </Card>

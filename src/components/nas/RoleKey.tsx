@@ -12,7 +12,7 @@ export default function RoleKey({ role }: Props): ReactNode {
   const { t } = useWords()
   return (
     <View className="max-w-full flex-row items-center gap-1.5">
-      <View className={`w-5 overflow-hidden rounded-sm border ${ROLE_FRAMES[role]}`}>
+      <View className={`h-3 w-5 overflow-hidden rounded-sm border ${ROLE_FRAMES[role]}`}>
         <RoleFill role={role} />
       </View>
       <Text className="type-caption shrink">{t(`role.${role}`)}</Text>

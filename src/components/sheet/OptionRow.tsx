@@ -1,33 +1,41 @@
 import type { ReactNode } from 'react'
 import { Pressable, Text, View } from 'react-native'
+import { NO_FIGURE } from '@/lib/i18n/words'
 import Icon from '../Icon'
 
 interface Props {
   name: string
   detail?: string
-  figure?: string
+  /** Null marks an option that has no figure because it cannot run; `detail` says why. */
+  figure?: string | null
   chosen: boolean
+  /** A card of its own, where the usual row is one line of a list. */
+  framed?: boolean
   onPress: () => void
   testID: string
 }
 
 export default function OptionRow(props: Props): ReactNode {
-  const { name, detail, figure, chosen, onPress, testID } = props
-  const strong = chosen ? 'type-value text-accent' : 'type-value'
+  const { name, detail, figure, chosen, framed, onPress, testID } = props
+  const strong = `type-value ${chosen ? 'text-accent' : figure === null ? 'text-muted' : ''}`
   return (
     <Pressable
       role="radio"
       aria-checked={chosen}
       onPress={onPress}
       testID={testID}
-      className="min-h-[46px] flex-row items-center gap-2 border-t border-border py-1 active:opacity-60"
+      className={`min-h-[46px] flex-row items-center gap-2 border-border active:opacity-60 ${framed ? 'grow rounded-card border bg-card px-3.5 py-2.5' : 'border-t py-1'}`}
     >
       <View className="flex-1">
         <Text className={strong}>{name}</Text>
         {detail && <Text className="type-caption">{detail}</Text>}
       </View>
       {chosen && <Icon name="tick" color="accent" />}
-      {figure && <Text className={`${strong} max-w-[50%] text-right`}>{figure}</Text>}
+      {figure !== undefined && (
+        <Text aria-hidden={figure === null} className={`${strong} max-w-[50%] text-right`}>
+          {figure ?? NO_FIGURE}
+        </Text>
+      )}
     </Pressable>
   )
 }
