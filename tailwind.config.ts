@@ -36,6 +36,12 @@ const TEXT_STYLES = {
   '.type-tiny': { ...regular, fontSize: '11px', color: secondary },
 }
 
+const WEB_STYLES = {
+  ':root': { colorScheme: 'light dark', background: 'var(--page)' },
+  // Phones detach a hidden tab. This takes it out of a browser's focus order and keeps its layout.
+  '[aria-hidden=true] .screen': { contentVisibility: 'hidden' },
+}
+
 export default {
   content: ['./App.tsx', './src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
@@ -56,7 +62,7 @@ export default {
         ':root': variablesOf(PALETTES.light),
         '@media (prefers-color-scheme: dark)': { ':root': variablesOf(PALETTES.dark) },
       })
-      if (forWeb) addBase({ ':root': { colorScheme: 'light dark', background: 'var(--page)' } })
+      if (forWeb) addBase(WEB_STYLES)
       addComponents(TEXT_STYLES)
     }),
   ],

@@ -1,21 +1,31 @@
 import { useNavigation } from '@react-navigation/native'
-import { useEffect, useRef } from 'react'
+import { useEffect } from 'react'
+import { useWords, type Words } from './i18n/words'
 import { announce } from './screenReader'
 
 /** Longer than a held stepper's step, so that only the value it stops on is spoken. */
 const SETTLE_MS = 400
 
-/** Has the screen reader say `text` once, each time it changes on the screen in view. */
-export function useAnnouncement(text: string): void {
+export interface Announcement {
+  after: { subscribe(listener: () => void): () => void }[]
+  say(words: Words): string
+}
+
+/** Has the screen reader speak once after each change to the screen in view. */
+export function useAnnouncement({ after, say }: Announcement): void {
   const navigation = useNavigation()
-  const lastText = useRef(text)
+  const words = useWords()
 
   useEffect(() => {
-    if (text === lastText.current) return
-    const timer = setTimeout(() => {
-      lastText.current = text
-      if (navigation.isFocused()) announce(text)
-    }, SETTLE_MS)
-    return () => clearTimeout(timer)
-  }, [text, navigation])
+    let timer: ReturnType<typeof setTimeout> | undefined
+    const schedule = (): void => {
+      clearTimeout(timer)
+      timer = setTimeout(() => navigation.isFocused() && announce(say(words)), SETTLE_MS)
+    }
+    const stops = after.map((store) => store.subscribe(schedule))
+    return () => {
+      clearTimeout(timer)
+      stops.forEach((stop) => stop())
+    }
+  }, [after, say, words, navigation])
 }

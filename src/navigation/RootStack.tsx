@@ -2,16 +2,12 @@ import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactNode } from 'react'
 import { useColorScheme } from 'react-native'
-import { enableScreens } from 'react-native-screens'
 import type { StackRoutes } from '@/lib/routes'
 import { useMotion } from '@/lib/useMotion'
 import CompareScreen from '@/screens/CompareScreen'
 import InfoScreen from '@/screens/InfoScreen'
 import MainTabs from './MainTabs'
 import { THEMES } from './themes'
-
-// On by default on phones. In a browser it takes hidden tabs out of the focus order.
-enableScreens()
 
 const Stack = createNativeStackNavigator<StackRoutes>()
 

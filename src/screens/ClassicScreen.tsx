@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import Card from '@/components/Card'
-import ClassicAnnouncer from '@/components/classic/ClassicAnnouncer'
+import { CLASSIC_ANNOUNCEMENT } from '@/components/classic/announcement'
 import ClassicInfoPane from '@/components/classic/ClassicInfoPane'
 import ClassicInputs from '@/components/classic/ClassicInputs'
 import ClassicPicker, { type ClassicPickerName } from '@/components/classic/ClassicPicker'
@@ -10,6 +10,7 @@ import DockedPane from '@/components/classic/DockedPane'
 import WorkingCard from '@/components/classic/WorkingCard'
 import Pane from '@/components/layout/Pane'
 import Screen from '@/components/layout/Screen'
+import { useAnnouncement } from '@/lib/useAnnouncement'
 import { useInfoPane } from '@/lib/useInfoPane'
 import { usePanes } from '@/lib/usePanes'
 import { usePicker } from '@/lib/usePicker'
@@ -18,6 +19,8 @@ export default function ClassicScreen(): ReactNode {
   const { twoPanes } = usePanes()
   const { topic, show, hide } = useInfoPane()
   const { shown, open, close } = usePicker<ClassicPickerName>()
+  useAnnouncement(CLASSIC_ANNOUNCEMENT)
+
   const title = <ClassicTitle onInfo={show} />
   const inputs = <ClassicInputs onOpen={open} />
 
@@ -48,7 +51,6 @@ export default function ClassicScreen(): ReactNode {
         </Screen>
       )}
       {shown && <ClassicPicker name={shown} onClose={close} />}
-      <ClassicAnnouncer />
     </>
   )
 }

@@ -5,11 +5,11 @@ import Pane from '@/components/layout/Pane'
 import Screen from '@/components/layout/Screen'
 import TabTitle from '@/components/layout/TabTitle'
 import InfoPane from '@/components/learn/InfoPane'
+import { NAS_ANNOUNCEMENT } from '@/components/nas/announcement'
 import BaselineCard from '@/components/nas/BaselineCard'
 import BayGrid from '@/components/nas/BayGrid'
 import DriveDrawing from '@/components/nas/DriveDrawing'
 import NasAdvice from '@/components/nas/NasAdvice'
-import NasAnnouncer from '@/components/nas/NasAnnouncer'
 import NasErrorNotice from '@/components/nas/NasErrorNotice'
 import NasInputs from '@/components/nas/NasInputs'
 import NasPicker, { type NasPickerName } from '@/components/nas/NasPicker'
@@ -17,6 +17,7 @@ import NasResultCard from '@/components/nas/NasResultCard'
 import UpgradeCard from '@/components/nas/UpgradeCard'
 import { useWords } from '@/lib/i18n/words'
 import type { StackRoutes } from '@/lib/routes'
+import { useAnnouncement } from '@/lib/useAnnouncement'
 import { useInfoPane } from '@/lib/useInfoPane'
 import { usePanes } from '@/lib/usePanes'
 import { usePicker } from '@/lib/usePicker'
@@ -29,6 +30,7 @@ export default function NasScreen(): ReactNode {
   const { twoPanes } = usePanes()
   const { topic, show, hide } = useInfoPane()
   const { shown, open, close } = usePicker<NasPickerName>()
+  useAnnouncement(NAS_ANNOUNCEMENT)
 
   const title = <TabTitle tab="nas" topic={system} onInfo={show} />
   const findings = (
@@ -84,7 +86,6 @@ export default function NasScreen(): ReactNode {
         </Screen>
       )}
       {shown !== undefined && <NasPicker name={shown} onClose={close} />}
-      <NasAnnouncer />
     </>
   )
 }

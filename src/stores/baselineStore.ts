@@ -1,13 +1,12 @@
 import { create } from 'zustand'
-import { calculateNas, type Baseline } from '@/engine'
-import { useNasStore } from './nasStore'
+import type { Baseline } from '@/engine'
+import { nasSetup } from './nasStore'
 
 export const useBaselineStore = create<Baseline | null>(() => null)
 
 export function saveBaseline(): void {
-  const config = useNasStore.getState()
-  const baseline = { config, savedAt: new Date().toISOString(), result: calculateNas(config) }
-  useBaselineStore.setState(baseline, true)
+  const { config, result } = nasSetup.getState()
+  useBaselineStore.setState({ config, savedAt: new Date().toISOString(), result }, true)
 }
 
 export function clearBaseline(): void {

@@ -1,5 +1,13 @@
 import { create } from 'zustand'
-import { calculateClassic, type ClassicConfig } from '@/engine'
+import {
+  calculateClassic,
+  clamp,
+  DRIVE_RANGE,
+  geometryOf,
+  groupCountRange,
+  workingOf,
+  type ClassicConfig,
+} from '@/engine'
 import { change } from './change'
 import { derive } from './derive'
 
@@ -10,8 +18,21 @@ export const useClassicStore = create<ClassicConfig>(() => ({
   groupCount: 1,
 }))
 
-export const selectClassicResult = derive(calculateClassic)
+export const classicSetup = derive(useClassicStore, (config) => {
+  const result = calculateClassic(config)
+  return { config, result, geometry: geometryOf(config), working: workingOf(config, result) }
+})
+export type ClassicSetup = ReturnType<typeof classicSetup.getState>
 
 export function changeClassic(changes: Partial<ClassicConfig>): void {
   change(useClassicStore, changes)
+}
+
+export function stepDrives(by: number): void {
+  changeClassic({ driveCount: clamp(useClassicStore.getState().driveCount + by, DRIVE_RANGE) })
+}
+
+export function stepGroups(by: number): void {
+  const { level, groupCount } = useClassicStore.getState()
+  changeClassic({ groupCount: clamp(groupCount + by, groupCountRange(level)) })
 }

@@ -1,10 +1,16 @@
-/** A selector that calculates once for each state, however many components read it. */
-export function derive<State extends object, Derived>(
-  calculate: (state: State) => Derived,
-): (state: State) => Derived {
-  let last: { state: State; derived: Derived } | undefined
-  return (state) => {
-    if (last?.state !== state) last = { state, derived: calculate(state) }
-    return last.derived
-  }
+import { createStore, type StoreApi } from 'zustand'
+
+export type ReadonlyStore<State> = Pick<
+  StoreApi<State>,
+  'getState' | 'getInitialState' | 'subscribe'
+>
+
+/** A store that follows another, calculated once for each change however many parts read it. */
+export function derive<Source, Derived>(
+  source: ReadonlyStore<Source>,
+  calculate: (state: Source) => Derived,
+): ReadonlyStore<Derived> {
+  const derived = createStore(() => calculate(source.getState()))
+  source.subscribe((state) => derived.setState(calculate(state), true))
+  return derived
 }

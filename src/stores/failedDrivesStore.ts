@@ -1,8 +1,16 @@
 import { create } from 'zustand'
-import { useClassicStore } from './classicStore'
+import { assessFailures } from '@/engine'
+import { classicSetup } from './classicStore'
+import { derive } from './derive'
 
 /** The drives that the user has failed on Classic, counted from 0. Never stored. */
 export const useFailedDrivesStore = create<number[]>(() => [])
+
+/** What the failed drives have done to the array, or null while none has failed. */
+export const failureOutcome = derive(useFailedDrivesStore, (failed) => {
+  const { geometry } = classicSetup.getState()
+  return geometry && failed.length > 0 ? assessFailures(geometry, failed) : null
+})
 
 export function toggleDrive(drive: number): void {
   useFailedDrivesStore.setState(
@@ -15,4 +23,4 @@ export function restoreAllDrives(): void {
   useFailedDrivesStore.setState(useFailedDrivesStore.getInitialState(), true)
 }
 
-useClassicStore.subscribe(restoreAllDrives)
+classicSetup.subscribe(restoreAllDrives)

@@ -1,5 +1,5 @@
 import { create } from 'zustand'
-import { baysOf, calculateNas, withBaySize, type NasConfig } from '@/engine'
+import { baysOf, calculateNas, clamp, withBaySize, type NasConfig, type Range } from '@/engine'
 import { change } from './change'
 import { derive } from './derive'
 
@@ -9,7 +9,10 @@ export const useNasStore = create<NasConfig>(() => ({
   parityCount: 1,
 }))
 
-export const selectNasResult = derive(calculateNas)
+export const nasSetup = derive(useNasStore, (config) => ({
+  config,
+  result: calculateNas(config),
+}))
 
 export function changeNas(changes: Partial<NasConfig>): void {
   change(useNasStore, changes)
@@ -18,4 +21,9 @@ export function changeNas(changes: Partial<NasConfig>): void {
 export function setBaySize(index: number, sizeTB: number | null): void {
   const { bays } = useNasStore.getState()
   if (bays[index].sizeTB !== sizeTB) changeNas({ bays: withBaySize(bays, index, sizeTB) })
+}
+
+/** Steps from the count that is shown, which the system may have held below the stored one. */
+export function stepParity(by: number, range: Range): void {
+  changeNas({ parityCount: clamp(clamp(useNasStore.getState().parityCount, range) + by, range) })
 }

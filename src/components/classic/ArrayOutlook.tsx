@@ -1,20 +1,23 @@
 import type { ReactNode } from 'react'
 import { Text } from 'react-native'
+import { useStore } from 'zustand'
+import { LEVEL_RULES } from '@/engine'
+import { arrayOutlook } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
-import { selectClassicResult, useClassicStore } from '@/stores/classicStore'
-import { useFailureReport } from './useFailureReport'
+import { useClassicStore } from '@/stores/classicStore'
+import { failureOutcome } from '@/stores/failedDrivesStore'
 
+/** What another failure would do or, until a drive has failed, how to read the parity drives. */
 export default function ArrayOutlook(): ReactNode {
-  const { t } = useWords()
-  const report = useFailureReport()
-  const hasParity = useClassicStore((config) =>
-    selectClassicResult(config).segments.some(([{ role }]) => role === 'parity'),
-  )
-  if (!report && !hasParity) return null
+  const words = useWords()
+  const outcome = useStore(failureOutcome)
+  const level = useClassicStore((config) => config.level)
+  const { redundancy, tolerance } = LEVEL_RULES[level]
+  if (!outcome && (redundancy === 'mirror' || tolerance === 0)) return null
 
   return (
     <Text testID="array-outlook" className="type-caption">
-      {report ? report.outlook : t('strip.spreadParity')}
+      {outcome ? arrayOutlook(words, level, outcome) : words.t('strip.spreadParity')}
     </Text>
   )
 }

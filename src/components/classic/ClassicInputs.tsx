@@ -3,7 +3,7 @@ import { DRIVE_RANGE, groupCountRange, LEVEL_RULES } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/names'
 import type { OpenPicker } from '@/lib/usePicker'
-import { changeClassic, useClassicStore } from '@/stores/classicStore'
+import { stepDrives, stepGroups, useClassicStore } from '@/stores/classicStore'
 import FieldGrid from '../fields/FieldGrid'
 import SelectField from '../fields/SelectField'
 import Stepper from '../fields/Stepper'
@@ -34,7 +34,7 @@ export default function ClassicInputs({ onOpen }: Props): ReactNode {
         label={t('field.drives')}
         value={driveCount}
         range={DRIVE_RANGE}
-        onChange={(count) => changeClassic({ driveCount: count })}
+        onStep={stepDrives}
         onOpen={(opener) => onOpen('drives', opener)}
         testID="classic-drives"
       />
@@ -43,7 +43,7 @@ export default function ClassicInputs({ onOpen }: Props): ReactNode {
           label={t('field.groups')}
           value={groupCount}
           range={groupCountRange(level)}
-          onChange={(count) => changeClassic({ groupCount: count })}
+          onStep={stepGroups}
           onOpen={(opener) => onOpen('groups', opener)}
           testID="classic-groups"
         />

@@ -1,30 +1,33 @@
 import type { ReactNode } from 'react'
+import { useStore } from 'zustand'
 import { LEVEL_RULES } from '@/engine'
-import { selectClassicResult, useClassicStore } from '@/stores/classicStore'
+import { classicSetup } from '@/stores/classicStore'
 import RatingsCard from '../figures/RatingsCard'
 import ResultCard from '../figures/ResultCard'
-import WideRaidzNotice from '../WideRaidzNotice'
+import ClassicCautions from './ClassicCautions'
 import ClassicErrorNotice from './ClassicErrorNotice'
 import DriveStrip from './DriveStrip'
-import RebuildNotice from './RebuildNotice'
 
 export default function ClassicResults(): ReactNode {
-  const config = useClassicStore()
-  const result = useClassicStore(selectClassicResult)
-  const { level } = config
+  const level = useStore(classicSetup, ({ config }) => config.level)
+  const valid = useStore(classicSetup, ({ result }) => result.valid)
 
   return (
     <>
-      <ResultCard result={result} topic={level} raidz={LEVEL_RULES[level].raidz} tab="classic" />
-      {result.error && <ClassicErrorNotice config={config} error={result.error} />}
-      <DriveStrip config={config} segments={result.segments} />
-      {result.valid && <RatingsCard level={level} />}
-      {result.warnings.map((warning) =>
-        warning.code === 'REBUILD_RISK' ? (
-          <RebuildNotice key={warning.code} warning={warning} />
-        ) : (
-          <WideRaidzNotice key={warning.code} width={warning.width} />
-        ),
+      <ResultCard
+        from={classicSetup}
+        topic={level}
+        raidz={LEVEL_RULES[level].raidz}
+        tab="classic"
+      />
+      {valid ? (
+        <>
+          <DriveStrip />
+          <RatingsCard level={level} />
+          <ClassicCautions />
+        </>
+      ) : (
+        <ClassicErrorNotice />
       )}
     </>
   )

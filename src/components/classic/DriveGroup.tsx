@@ -1,43 +1,43 @@
 import type { ReactNode } from 'react'
 import { Text, useWindowDimensions, View } from 'react-native'
-import type { Segment } from '@/engine'
+import { useStore } from 'zustand'
+import { countsIn } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { CARD_INSET } from '@/lib/metrics'
 import { usePanes } from '@/lib/usePanes'
+import { classicSetup } from '@/stores/classicStore'
 import DriveTile from './DriveTile'
 
 const TILE_WIDTH = 48
 const GAP = 4
 
 interface Props {
-  /** Null when all the drives are one group. */
-  number: number | null
-  firstDrive: number
-  drives: Segment[][]
+  /** Counted from 0. */
+  group: number
+  named: boolean
 }
 
-export default function DriveGroup({ number, firstDrive, drives }: Props): ReactNode {
+export default function DriveGroup({ group, named }: Props): ReactNode {
   const { t } = useWords()
+  const width = useStore(classicSetup, ({ geometry }) => geometry?.width ?? 0)
   const room = usePanes().resultsWidth - 2 * CARD_INSET
   const tileWidth = Math.ceil(TILE_WIDTH * Math.max(useWindowDimensions().fontScale, 1))
 
   // A group too wide for the card wraps evenly: 8 as 4 + 4, not 6 + 2.
   const fitting = Math.max(Math.floor((room + GAP) / (tileWidth + GAP)), 1)
-  const columns = Math.ceil(drives.length / Math.ceil(drives.length / fitting))
-  const maxWidth = drives.length > fitting ? columns * (tileWidth + GAP) : room
+  const columns = Math.ceil(width / Math.ceil(width / fitting))
+  const maxWidth = width > fitting ? columns * (tileWidth + GAP) : room
 
   return (
     <View className="gap-1" style={{ maxWidth }}>
-      {number !== null && <Text className="type-caption">{t('strip.group', { number })}</Text>}
+      {named && <Text className="type-caption">{t('strip.group', { number: group + 1 })}</Text>}
       <View className="flex-row flex-wrap gap-1">
-        {drives.map(([{ role, sizeTB }], position) => (
+        {countsIn({ min: 1, max: width }).map((number) => (
           <DriveTile
-            key={position}
-            drive={firstDrive + position}
-            number={position + 1}
-            group={number}
-            role={role}
-            sizeTB={sizeTB}
+            key={number}
+            drive={group * width + number - 1}
+            number={number}
+            group={named ? group + 1 : null}
             minWidth={tileWidth}
           />
         ))}

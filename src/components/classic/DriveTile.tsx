@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { Pressable, Text } from 'react-native'
-import type { Role } from '@/engine'
+import { useStore } from 'zustand'
 import { useWords } from '@/lib/i18n/words'
+import { classicSetup } from '@/stores/classicStore'
 import { toggleDrive, useFailedDrivesStore } from '@/stores/failedDrivesStore'
 import RoleFill, { ROLE_FRAMES } from '../RoleFill'
 
@@ -11,14 +12,13 @@ interface Props {
   /** Counted from 1 within its group. */
   number: number
   group: number | null
-  role: Role
-  sizeTB: number
   minWidth: number
 }
 
-export default function DriveTile(props: Props): ReactNode {
-  const { drive, number, group, role, sizeTB, minWidth } = props
+function DriveTile({ drive, number, group, minWidth }: Props): ReactNode {
   const { t, tb } = useWords()
+  const role = useStore(classicSetup, ({ result }) => result.segments[drive]?.[0].role)
+  const sizeTB = useStore(classicSetup, ({ config }) => config.driveSizeTB)
   const failed = useFailedDrivesStore((drives) => drives.includes(drive))
   const facts = { number, size: tb(sizeTB), role: t(`role.${role}`) }
 
@@ -43,3 +43,5 @@ export default function DriveTile(props: Props): ReactNode {
     </Pressable>
   )
 }
+
+export default memo(DriveTile)

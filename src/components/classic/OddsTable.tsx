@@ -1,14 +1,21 @@
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
-import { survivalOdds, type Geometry } from '@/engine'
+import { useStore } from 'zustand'
+import { useShallow } from 'zustand/shallow'
+import { survivalOdds } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
+import { classicSetup } from '@/stores/classicStore'
 import OddsRow from './OddsRow'
 
 const MOST_IN_ONE_COLUMN = 3
 
-export default function OddsTable({ groups, width, tolerance }: Geometry): ReactNode {
+export default function OddsTable(): ReactNode {
   const { t } = useWords()
-  const odds = survivalOdds({ groups, width, tolerance })
+  const geometry = useStore(
+    classicSetup,
+    useShallow((setup) => setup.geometry),
+  )
+  const odds = geometry ? survivalOdds(geometry) : []
 
   return (
     <View testID="odds" className="gap-1.5 border-t border-border pt-2">

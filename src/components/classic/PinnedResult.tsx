@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react'
 import { Text } from 'react-native'
+import { useStore } from 'zustand'
 import { resultSummary } from '@/lib/i18n/phrases'
 import { NO_FIGURE, useWords } from '@/lib/i18n/words'
-import { selectClassicResult, useClassicStore } from '@/stores/classicStore'
+import { classicSetup } from '@/stores/classicStore'
 import Emphasis from '../Emphasis'
 
 /** Keeps usable, raw and efficiency in view when the inputs are too tall to dock. */
 export default function PinnedResult(): ReactNode {
   const words = useWords()
   const { t, tb, percent } = words
-  const result = useClassicStore(selectClassicResult)
+  const { result } = useStore(classicSetup)
   const figures = {
     usable: tb(result.usableTB),
     raw: tb(result.rawTB),

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react'
 import { Pressable, Text, View } from 'react-native'
+import { useStore } from 'zustand'
 import { useWords } from '@/lib/i18n/words'
-import { restoreAllDrives } from '@/stores/failedDrivesStore'
-import Badge from '../Badge'
-import { useFailureReport } from './useFailureReport'
+import { restoreAllDrives, failureOutcome } from '@/stores/failedDrivesStore'
+import ArrayStatus from './ArrayStatus'
 
 /** As tall with a status as without, so that the drives stay under the thumb. */
 export default function StripHeader(): ReactNode {
   const { t } = useWords()
-  const report = useFailureReport()
+  const testing = useStore(failureOutcome, (outcome) => outcome !== null)
 
   return (
     <View className="-mb-2 -mt-2.5 flex-row flex-wrap items-center gap-x-2">
@@ -16,9 +16,9 @@ export default function StripHeader(): ReactNode {
         {t('strip.title')}
       </Text>
       <View className="min-h-touch min-w-[60%] flex-1 flex-row items-center justify-end gap-x-2">
-        {report ? (
+        {testing ? (
           <>
-            <Badge text={report.status} tone={report.lost ? 'bad' : 'good'} testID="array-status" />
+            <ArrayStatus />
             <Pressable
               role="button"
               onPress={restoreAllDrives}

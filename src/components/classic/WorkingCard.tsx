@@ -1,65 +1,47 @@
 import type { ReactNode } from 'react'
 import { Text } from 'react-native'
-import { geometryOf, LEVEL_RULES, workingOf, ZFS_RESERVE_DIVISOR } from '@/engine'
+import { useStore } from 'zustand'
+import { LEVEL_RULES } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import { selectClassicResult, useClassicStore } from '@/stores/classicStore'
+import { classicSetup } from '@/stores/classicStore'
 import Card from '../Card'
+import RaidzWorking from './RaidzWorking'
 import WorkingLine from './WorkingLine'
 
 export default function WorkingCard(): ReactNode {
-  const { t, tb, tib, number, percent } = useWords()
-  const config = useClassicStore()
-  const result = useClassicStore(selectClassicResult)
-  const geometry = geometryOf(config)
-  if (!geometry) return null
-
-  const { rawTB, usableTB, reportedTiB, zfsEstimateTiB, openZfsTiB } = result
-  const { redundantDrives, redundantTB, raidz } = workingOf(config, geometry, result)
-  const size = tb(config.driveSizeTB)
+  const { t, tb, tib } = useWords()
+  const valid = useStore(classicSetup, ({ result }) => result.valid)
+  const { redundancy, tolerance, raidz } = useStore(
+    classicSetup,
+    ({ config }) => LEVEL_RULES[config.level],
+  )
+  if (!valid) return null
 
   return (
     <Card title={t('working.title')} testID="working">
       <WorkingLine
         label={t('result.raw')}
-        how={`${config.driveCount} × ${size}`}
-        figure={tb(rawTB)}
+        how={({ config }) => `${config.driveCount} × ${tb(config.driveSizeTB)}`}
+        figure={({ result }) => tb(result.rawTB)}
       />
-      {redundantDrives > 0 && (
+      {tolerance !== 0 && (
         <WorkingLine
-          label={t(`working.${LEVEL_RULES[config.level].redundancy}`)}
-          how={`${redundantDrives} × ${size}`}
-          figure={`−${tb(redundantTB)}`}
+          label={t(`working.${redundancy}`)}
+          how={({ config, working }) => `${working.redundantDrives} × ${tb(config.driveSizeTB)}`}
+          figure={({ working }) => `−${tb(working.redundantTB)}`}
         />
       )}
       <WorkingLine
         label={t('result.usable')}
-        how={`${config.driveCount - redundantDrives} × ${size}`}
-        figure={tb(usableTB)}
+        how={({ config, working }) => `${working.dataDrives} × ${tb(config.driveSizeTB)}`}
+        figure={({ result }) => tb(result.usableTB)}
       />
       <WorkingLine
         label={t('working.tib')}
-        how={`${tb(usableTB)} × 10¹² ÷ 2⁴⁰`}
-        figure={tib(reportedTiB)}
+        how={({ result }) => `${tb(result.usableTB)} × 10¹² ÷ 2⁴⁰`}
+        figure={({ result }) => tib(result.reportedTiB)}
       />
-      {raidz && zfsEstimateTiB !== null && openZfsTiB !== null && (
-        <>
-          <WorkingLine
-            label={t('result.zfsEstimate')}
-            how={t('working.estimate', { size: tib(reportedTiB), divisor: ZFS_RESERVE_DIVISOR })}
-            figure={tib(zfsEstimateTiB)}
-          />
-          <WorkingLine
-            label={t('working.padded')}
-            how={t('working.dataShare', { share: percent(raidz.dataShare) })}
-            figure={tib(raidz.paddedTiB)}
-          />
-          <WorkingLine
-            label={t('result.openZfs')}
-            how={t('working.reserve', { reserve: `${number(raidz.reserveGiB)} ${t('unit.gib')}` })}
-            figure={tib(openZfsTiB)}
-          />
-        </>
-      )}
+      {raidz && <RaidzWorking />}
       <Text className="type-caption border-t border-border pt-2">
         {t(raidz ? 'working.otherOverhead' : 'working.overhead')}
       </Text>

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
+import { classicSetup, type ClassicSetup } from '@/stores/classicStore'
+import Live from '../Live'
 
 interface Props {
   label: string
-  how: string
-  figure: string
+  how: (setup: ClassicSetup) => ReactNode
+  figure: (setup: ClassicSetup) => ReactNode
 }
 
 export default function WorkingLine({ label, how, figure }: Props): ReactNode {
@@ -12,9 +14,13 @@ export default function WorkingLine({ label, how, figure }: Props): ReactNode {
     <View accessible className="flex-row items-center gap-3">
       <View className="flex-1">
         <Text className="type-note text-ink">{label}</Text>
-        <Text className="type-caption">{how}</Text>
+        <Text className="type-caption">
+          <Live from={classicSetup}>{how}</Live>
+        </Text>
       </View>
-      <Text className="type-value max-w-[45%] text-right">{figure}</Text>
+      <Text className="type-value max-w-[45%] text-right">
+        <Live from={classicSetup}>{figure}</Live>
+      </Text>
     </View>
   )
 }

@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from 'react'
 import { Platform, Pressable, Text, View, type ViewProps } from 'react-native'
-import { clamp, type Range } from '@/engine'
+import type { Range } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import type { Opener } from '@/lib/usePicker'
 import Field from './Field'
@@ -15,7 +15,7 @@ interface Props {
   label: string
   value: number
   range: Range
-  onChange: (value: number) => void
+  onStep: (by: 1 | -1) => void
   onOpen?: (opener: Opener) => void
   /** False when the next step down asks a question, which a held button must not repeat. */
   repeatsDown?: boolean
@@ -23,13 +23,9 @@ interface Props {
 }
 
 export default function Stepper(props: Props): ReactNode {
-  const { label, value, range, onChange, onOpen, repeatsDown = true, testID } = props
+  const { label, value, range, onStep, onOpen, repeatsDown = true, testID } = props
   const { t } = useWords()
   const opener = useRef<View>(null)
-
-  // A value above the range, such as 20 bays on a Synology, comes down a step at a time.
-  const step = (by: number): void =>
-    onChange(clamp(value + by, { min: range.min, max: Math.max(range.max, value) }))
 
   // Screen readers on a phone adjust the whole control; a browser's slider cannot hold buttons.
   const wholeControl: ViewProps = IS_WEB
@@ -40,7 +36,9 @@ export default function Stepper(props: Props): ReactNode {
         accessibilityValue: { text: String(value) },
         accessibilityActions: onOpen ? ALL_ACTIONS : STEP_ACTIONS,
         onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
-          actionName === 'activate' ? onOpen?.(opener) : step(actionName === 'increment' ? 1 : -1),
+          actionName === 'activate'
+            ? onOpen?.(opener)
+            : onStep(actionName === 'increment' ? 1 : -1),
       }
   const valueText = <Text className="type-value">{value}</Text>
 
@@ -57,7 +55,7 @@ export default function Stepper(props: Props): ReactNode {
           label={t('action.decrease', { name: label })}
           disabled={value <= range.min}
           repeats={repeatsDown}
-          onStep={() => step(-1)}
+          onStep={() => onStep(-1)}
           testID={`${testID}-down`}
         />
         {onOpen ? (
@@ -81,7 +79,7 @@ export default function Stepper(props: Props): ReactNode {
           label={t('action.increase', { name: label })}
           disabled={value >= range.max}
           repeats
-          onStep={() => step(1)}
+          onStep={() => onStep(1)}
           testID={`${testID}-up`}
         />
       </View>

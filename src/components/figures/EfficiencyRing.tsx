@@ -3,20 +3,22 @@ import { StyleSheet, Text, useWindowDimensions, View } from 'react-native'
 import Svg, { Circle } from 'react-native-svg'
 import { useWords } from '@/lib/i18n/words'
 import { usePalette } from '@/lib/usePalette'
-import FigureText from './FigureText'
+import Live from '../Live'
+import Figure, { type ResultSource } from './Figure'
 
 const DIAMETER = 76
 const STROKE = 7
 const CENTRE = DIAMETER / 2
 const CIRCLE = { cx: CENTRE, cy: CENTRE, r: CENTRE - STROKE / 2, strokeWidth: STROKE, fill: 'none' }
 const LENGTH = 2 * Math.PI * CIRCLE.r
+const ARC_FROM_THE_TOP = { transform: [{ rotate: '-90deg' }] }
 
 interface Props {
-  share: number | null
+  from: ResultSource
   testID: string
 }
 
-export default function EfficiencyRing({ share, testID }: Props): ReactNode {
+export default function EfficiencyRing({ from, testID }: Props): ReactNode {
   const { t, percent } = useWords()
   const palette = usePalette()
   const size = DIAMETER * Math.max(useWindowDimensions().fontScale, 1)
@@ -28,23 +30,26 @@ export default function EfficiencyRing({ share, testID }: Props): ReactNode {
         className="items-center justify-center px-2.5 web:aspect-square"
         style={{ minWidth: size, minHeight: size }}
       >
-        <View aria-hidden style={StyleSheet.absoluteFill}>
+        <View aria-hidden style={[StyleSheet.absoluteFill, ARC_FROM_THE_TOP]}>
           <Svg width="100%" height="100%" viewBox={`0 0 ${DIAMETER} ${DIAMETER}`}>
             <Circle {...CIRCLE} stroke={palette.border} />
-            {share !== null && (
-              <Circle
-                {...CIRCLE}
-                stroke={palette.data}
-                strokeLinecap="round"
-                strokeDasharray={[share * LENGTH, LENGTH]}
-                transform={`rotate(-90 ${CENTRE} ${CENTRE})`}
-              />
-            )}
+            <Live from={from}>
+              {({ result }) =>
+                result.valid && (
+                  <Circle
+                    {...CIRCLE}
+                    stroke={palette.data}
+                    strokeLinecap="round"
+                    strokeDasharray={[result.efficiency * LENGTH, LENGTH]}
+                  />
+                )
+              }
+            </Live>
           </Svg>
         </View>
-        <FigureText className="type-value" testID={testID}>
-          {share !== null && percent(share)}
-        </FigureText>
+        <Figure from={from} testID={testID}>
+          {({ efficiency }) => percent(efficiency)}
+        </Figure>
       </View>
     </View>
   )

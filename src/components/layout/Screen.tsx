@@ -10,7 +10,7 @@ interface Props {
 export default function Screen({ children }: Props): ReactNode {
   const { top } = useSafeAreaInsets()
   return (
-    <View className="flex-1 flex-row bg-page" style={{ paddingTop: top }}>
+    <View className="screen flex-1 flex-row bg-page" style={{ paddingTop: top }}>
       {children}
     </View>
   )

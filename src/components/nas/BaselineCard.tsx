@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
+import { useStore } from 'zustand'
 import { useWords } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/names'
 import { clearBaseline, saveBaseline, useBaselineStore } from '@/stores/baselineStore'
-import { changeNas, selectNasResult, useNasStore } from '@/stores/nasStore'
+import { changeNas, nasSetup } from '@/stores/nasStore'
 import Button from '../Button'
 import Card from '../Card'
 
 export default function BaselineCard(): ReactNode {
   const { t, tb } = useWords()
   const baseline = useBaselineStore()
-  const valid = useNasStore((config) => selectNasResult(config).valid)
+  const valid = useStore(nasSetup, ({ result }) => result.valid)
 
   return (
     <Card title={t('baseline.title')}>

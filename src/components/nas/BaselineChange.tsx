@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { differenceFrom, type NasResult } from '@/engine'
+import { useStore } from 'zustand'
+import { differenceFrom } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { useBaselineStore } from '@/stores/baselineStore'
+import { nasSetup } from '@/stores/nasStore'
 import Badge from '../Badge'
 import FigureRow from '../figures/FigureRow'
 
-interface Props {
-  result: NasResult
-}
-
-export default function BaselineChange({ result }: Props): ReactNode {
+export default function BaselineChange(): ReactNode {
   const { t, signed, signedTB } = useWords()
+  const { result } = useStore(nasSetup)
   const baseline = useBaselineStore()
   const difference = baseline && differenceFrom(baseline.result, result)
   if (!difference) return null

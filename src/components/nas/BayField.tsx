@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react'
+import { memo, useRef, type ReactNode } from 'react'
 import { Pressable, Text, type View } from 'react-native'
 import type { Bay } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
@@ -9,7 +9,7 @@ interface Props extends Bay {
   onOpen: OpenPicker<number>
 }
 
-export default function BayField({ index, sizeTB, narrow, onOpen }: Props): ReactNode {
+function BayField({ index, sizeTB, narrow, onOpen }: Props): ReactNode {
   const { t, tb } = useWords()
   const field = useRef<View>(null)
   const number = index + 1
@@ -30,3 +30,5 @@ export default function BayField({ index, sizeTB, narrow, onOpen }: Props): Reac
     </Pressable>
   )
 }
+
+export default memo(BayField)

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
+import { useStore } from 'zustand'
 import { drivesIn, ROLES } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { usePanes } from '@/lib/usePanes'
-import { selectNasResult, useNasStore } from '@/stores/nasStore'
+import { nasSetup } from '@/stores/nasStore'
 import Card from '../Card'
 import DriveBar from './DriveBar'
 import RoleKey from './RoleKey'
@@ -13,8 +14,9 @@ const MOST_IN_ONE_COLUMN = 10
 export default function DriveDrawing(): ReactNode {
   const { t } = useWords()
   const { twoPanes } = usePanes()
-  const drives = drivesIn(useNasStore((config) => config.bays))
-  const { valid, segments } = useNasStore(selectNasResult)
+  const { config, result } = useStore(nasSetup)
+  const drives = drivesIn(config.bays)
+  const { valid, segments } = result
   if (!valid) return null
 
   const largestTB = Math.max(...drives.map((drive) => drive.sizeTB))
@@ -25,13 +27,15 @@ export default function DriveDrawing(): ReactNode {
   return (
     <Card testID="nas-drawing">
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <Text role="heading" className="type-section max-w-full grow">{t('drawing.title')}</Text>
-      <View aria-hidden className="max-w-full flex-row flex-wrap gap-x-3 gap-y-1">
-        {roles.map((role) => (
-          <RoleKey key={role} role={role} />
-        ))}
+        <Text role="heading" className="type-section max-w-full grow">
+          {t('drawing.title')}
+        </Text>
+        <View aria-hidden className="max-w-full flex-row flex-wrap gap-x-3 gap-y-1">
+          {roles.map((role) => (
+            <RoleKey key={role} role={role} />
+          ))}
+        </View>
       </View>
-</View>
       <View className="-mx-1.5 flex-row flex-wrap gap-y-0.5">
         {drives.map(({ index }, position) => (
           <DriveBar

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react'
+import { useStore } from 'zustand'
 import { useWords } from '@/lib/i18n/words'
-import { selectNasResult, useNasStore } from '@/stores/nasStore'
+import { nasSetup } from '@/stores/nasStore'
 import Notice from '../Notice'
 import WideRaidzNotice from '../WideRaidzNotice'
 
 export default function NasAdvice(): ReactNode {
   const { t } = useWords()
-  const { warnings } = useNasStore(selectNasResult)
+  const warnings = useStore(nasSetup, ({ result }) => result.warnings)
 
   return warnings.map((warning) =>
     warning.code === 'WIDE_RAIDZ' ? (

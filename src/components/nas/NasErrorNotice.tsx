@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react'
+import { useStore } from 'zustand'
 import { drivesIn, mostCommonSize, type NasConfig, type NasError } from '@/engine'
 import { nasReason } from '@/lib/i18n/phrases'
 import { useWords, type Words } from '@/lib/i18n/words'
-import { selectNasResult, useNasStore } from '@/stores/nasStore'
+import { nasSetup } from '@/stores/nasStore'
 import Button from '../Button'
 import Notice from '../Notice'
 import { changeBays } from './changeBays'
 
 export default function NasErrorNotice(): ReactNode {
   const words = useWords()
-  const config = useNasStore()
-  const { error } = useNasStore(selectNasResult)
+  const { config, result } = useStore(nasSetup)
+  const { error } = result
   if (!error) return null
 
   const body =

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react'
-import { BAY_RANGE, clamp, drivesBeyond, SYSTEM_RULES, withBayCount } from '@/engine'
+import { BAY_RANGE, clamp, drivesBeyond, SYSTEM_RULES } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/names'
 import type { OpenPicker } from '@/lib/usePicker'
-import { changeNas, useNasStore } from '@/stores/nasStore'
+import { stepParity, useNasStore } from '@/stores/nasStore'
 import Card from '../Card'
 import FieldGrid from '../fields/FieldGrid'
 import SelectField from '../fields/SelectField'
 import Stepper from '../fields/Stepper'
-import { changeBays } from './changeBays'
+import { stepBays } from './changeBays'
 import type { NasPickerName } from './NasPicker'
 
 interface Props {
@@ -18,7 +18,8 @@ interface Props {
 export default function NasInputs({ onOpen }: Props): ReactNode {
   const words = useWords()
   const { t } = words
-  const { system, parityCount } = useNasStore()
+  const system = useNasStore((config) => config.system)
+  const parityCount = useNasStore((config) => config.parityCount)
   const bayCount = useNasStore(({ bays }) => bays.length)
   const full = useNasStore(({ bays }) => drivesBeyond(bays, bays.length - 1).length > 0)
   const { maxBays, parityRange } = SYSTEM_RULES[system]
@@ -37,7 +38,7 @@ export default function NasInputs({ onOpen }: Props): ReactNode {
           label={t('field.bays')}
           value={bayCount}
           range={{ min: BAY_RANGE.min, max: maxBays }}
-          onChange={(count) => changeBays(words, withBayCount(useNasStore.getState().bays, count))}
+          onStep={(by) => stepBays(words, by)}
           repeatsDown={!full}
           testID="nas-bays"
         />
@@ -46,7 +47,7 @@ export default function NasInputs({ onOpen }: Props): ReactNode {
             label={t('field.parity')}
             value={clamp(parityCount, parityRange)}
             range={parityRange}
-            onChange={(count) => changeNas({ parityCount: count })}
+            onStep={(by) => stepParity(by, parityRange)}
             testID="nas-parity"
           />
         )}

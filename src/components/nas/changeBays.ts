@@ -1,4 +1,4 @@
-import { drivesBeyond, type Bay } from '@/engine'
+import { BAY_RANGE, drivesBeyond, SYSTEM_RULES, withBayCount, type Bay } from '@/engine'
 import { askToConfirm } from '@/lib/confirm'
 import type { Words } from '@/lib/i18n/words'
 import { changeNas, useNasStore } from '@/stores/nasStore'
@@ -18,4 +18,12 @@ export function changeBays({ t, tb }: Words, bays: Bay[]): void {
     cancelLabel: t('action.cancel'),
     onAccept: apply,
   })
+}
+
+/** A count above the system's limit, such as 20 bays on a Synology, comes down a step at a time. */
+export function stepBays(words: Words, by: number): void {
+  const { system, bays } = useNasStore.getState()
+  const count = bays.length + by
+  const allowed = by > 0 ? count <= SYSTEM_RULES[system].maxBays : count >= BAY_RANGE.min
+  if (allowed) changeBays(words, withBayCount(bays, count))
 }

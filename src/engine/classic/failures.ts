@@ -2,6 +2,7 @@ import { countsIn } from '../limits'
 import type { Geometry } from '../types'
 
 export interface FailureOutcome {
+  groups: number
   /** Groups, counted from 0, that have lost more drives than they survive. */
   lostGroups: number[]
   remainingDrives: number
@@ -25,7 +26,7 @@ export function assessFailures(geometry: Geometry, failedDrives: number[]): Fail
     if (failed > tolerance) lostGroups.push(group)
     if (failed === tolerance) fatalDrives += width - failed
   }
-  return { lostGroups, fatalDrives, remainingDrives: groups * width - failedDrives.length }
+  return { groups, lostGroups, fatalDrives, remainingDrives: groups * width - failedDrives.length }
 }
 
 /** Exact counts, from the most failures always survived to the most ever survived. */

@@ -1,4 +1,5 @@
 import { clamp } from '@/engine'
+import type { Catalogue } from '@/locales'
 
 export interface NumberFormats {
   number(value: number): string
@@ -6,13 +7,14 @@ export interface NumberFormats {
   signed(value: number): string
   signedTB(sizeTB: number): string
   tib(sizeTiB: number): string
+  gib(sizeGiB: number): string
   percent(share: number): string
 }
 
 /** What is neither certain nor impossible never rounds to 100% or 0%. */
 const UNCERTAIN = { min: 0.001, max: 0.999 }
 
-export function numberFormats(locale: string, units: { tb: string; tib: string }): NumberFormats {
+export function numberFormats(locale: string, units: Catalogue['unit']): NumberFormats {
   const formatter = (options: Intl.NumberFormatOptions): ((value: number) => string) =>
     new Intl.NumberFormat(locale, options).format
   const number = formatter({ maximumFractionDigits: 3 })
@@ -29,6 +31,7 @@ export function numberFormats(locale: string, units: { tb: string; tib: string }
     tb: (sizeTB) => `${number(sizeTB)} ${units.tb}`,
     signedTB: (sizeTB) => `${signed(sizeTB)} ${units.tb}`,
     tib: (sizeTiB) => `${twoDecimals(sizeTiB)} ${units.tib}`,
+    gib: (sizeGiB) => `${number(sizeGiB)} ${units.gib}`,
     percent: (share) => percent(share > 0 && share < 1 ? clamp(share, UNCERTAIN) : share),
   }
 }

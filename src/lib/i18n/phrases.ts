@@ -2,12 +2,12 @@ import type {
   ClassicConfig,
   ClassicError,
   FailureOutcome,
-  Geometry,
+  Level,
   NasConfig,
   NasError,
   Result,
 } from '@/engine'
-import { TOPIC_NAMES, type Topic } from '../names'
+import { TOPIC_NAMES } from '../names'
 import { LANGUAGE_NAMES, type LanguageChoice } from './languages'
 import type { Words } from './words'
 
@@ -16,12 +16,6 @@ export function failureCount({ t }: Words, { failuresMin, failuresMax }: Result)
   return failuresMin === failuresMax
     ? t('failures.count', { count: failuresMin })
     : t('failures.range', { min: failuresMin, count: failuresMax })
-}
-
-export function toleranceNote({ t }: Words, topic: Topic, result: Result): string {
-  const { failuresMin: min, failuresMax: max } = result
-  if (topic === 'RAID0' || topic === 'JBOD') return t(`tolerance.${topic}`)
-  return min === max ? t('tolerance.any', { count: min }) : t('tolerance.depends', { min, max })
 }
 
 export function resultSummary(words: Words, result: Result): string {
@@ -43,18 +37,17 @@ export function nasReason({ t }: Words, config: NasConfig, error: NasError): str
   return t(`nasError.${error.code}`, { system: TOPIC_NAMES[config.system], count: error.limit })
 }
 
-export function arrayStatus({ t }: Words, { groups }: Geometry, outcome: FailureOutcome): string {
-  const { lostGroups } = outcome
+export function arrayStatus({ t }: Words, { groups, lostGroups }: FailureOutcome): string {
   if (lostGroups.length === 0) return t('strip.running')
   if (groups === 1) return t('strip.lost')
   const numbers = lostGroups.map((group) => group + 1).join(', ')
   return t(lostGroups.length === 1 ? 'strip.lostInGroup' : 'strip.lostInGroups', { numbers })
 }
 
-export function arrayOutlook({ t }: Words, config: ClassicConfig, outcome: FailureOutcome): string {
+export function arrayOutlook({ t }: Words, level: Level, outcome: FailureOutcome): string {
   const { lostGroups, fatalDrives, remainingDrives: count } = outcome
   if (lostGroups.length > 0) {
-    return t(config.level === 'JBOD' && count > 0 ? 'strip.partlyLost' : 'strip.allLost')
+    return t(level === 'JBOD' && count > 0 ? 'strip.partlyLost' : 'strip.allLost')
   }
   if (count === 1) return t('strip.lastDrive')
   if (fatalDrives === 0) return t('strip.noneFatal', { count })

@@ -33,7 +33,7 @@ export function wordsFor({ language, numberLocale }: Locale): Words {
     interpolation: { escapeValue: false },
   })
   const { t } = i18next
-  return { t, ...numberFormats(numberLocale, { tb: t('unit.tb'), tib: t('unit.tib') }) }
+  return { t, ...numberFormats(numberLocale, t('unit', { returnObjects: true })) }
 }
 
 export const WordsContext = createContext<Words | null>(null)

@@ -1,0 +1,14 @@
+import { arrayOutlook, arrayStatus, classicReason, resultSummary } from '@/lib/i18n/phrases'
+import type { Announcement } from '@/lib/useAnnouncement'
+import { classicSetup } from '@/stores/classicStore'
+import { failureOutcome } from '@/stores/failedDrivesStore'
+
+export const CLASSIC_ANNOUNCEMENT: Announcement = {
+  after: [classicSetup, failureOutcome],
+  say(words) {
+    const { config, result } = classicSetup.getState()
+    const test = failureOutcome.getState()
+    if (test) return `${arrayStatus(words, test)}\n${arrayOutlook(words, config.level, test)}`
+    return result.error ? classicReason(words, config, result.error) : resultSummary(words, result)
+  },
+}
