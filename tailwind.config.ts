@@ -45,6 +45,8 @@ const WEB_STYLES = {
 export default {
   content: ['./App.tsx', './src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
+  // React Native's web build has its own reset.
+  corePlugins: { preflight: false },
   theme: {
     screens: { wide: `${TWO_PANE_WIDTH}px` },
     colors: {

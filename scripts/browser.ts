@@ -1,4 +1,4 @@
 import type { LaunchOptions } from '@playwright/test'
 
-/** scripts/with-tools.sh sets CHROMIUM; without it, Playwright uses its own download. */
+/** scripts/with-browser.sh sets CHROMIUM; without it, Playwright uses its own download. */
 export const LAUNCH_OPTIONS: LaunchOptions = { executablePath: process.env.CHROMIUM || undefined }

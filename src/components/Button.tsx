@@ -7,7 +7,7 @@ const KINDS = {
 }
 
 interface Props {
-  label: string
+  label: ReactNode
   onPress: () => void
   kind?: keyof typeof KINDS
   disabled?: boolean

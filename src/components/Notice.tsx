@@ -8,7 +8,7 @@ const TITLE_COLORS = { caution: 'text-caution', error: 'text-error' }
 interface Props {
   tone: keyof typeof TITLE_COLORS
   title: string
-  body: string
+  body: ReactNode
   testID: string
   children?: ReactNode
 }

@@ -1,14 +1,22 @@
 import type { ReactNode } from 'react'
+import { useStore } from 'zustand'
 import { WIDEST_ADVISED_RAIDZ } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
+import type { ResultSource } from './figures/Figure'
 import Notice from './Notice'
 
 interface Props {
-  width: number
+  from: ResultSource
 }
 
-export default function WideRaidzNotice({ width }: Props): ReactNode {
+export default function WideRaidzNotice({ from }: Props): ReactNode {
   const { t } = useWords()
+  const width = useStore(
+    from,
+    ({ result }) => result.warnings.find((warning) => warning.code === 'WIDE_RAIDZ')?.width,
+  )
+  if (!width) return null
+
   return (
     <Notice
       tone="caution"

@@ -1,6 +1,7 @@
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native'
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack'
 import { useEffect } from 'react'
+import { BackHandler, Platform } from 'react-native'
 import type { Topic } from './names'
 import type { StackRoutes, TabRoutes } from './routes'
 import { usePanes } from './usePanes'
@@ -24,6 +25,16 @@ export function useInfoPane(): InfoPane {
     navigation.setParams({ topic: undefined })
     if (navigation.isFocused()) navigation.navigate('info', { topic, from })
   }, [twoPanes, topic, from, navigation])
+
+  useEffect(() => {
+    if (!topic || Platform.OS !== 'android') return
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (!navigation.isFocused()) return false
+      navigation.setParams({ topic: undefined })
+      return true
+    })
+    return () => listener.remove()
+  }, [topic, navigation])
 
   return {
     topic: twoPanes ? topic : undefined,

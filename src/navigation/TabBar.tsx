@@ -20,6 +20,7 @@ export default function TabBar({ index, onPick }: Props): ReactNode {
   return (
     <View
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      testID="tab-bar"
       className="wide:absolute wide:bottom-0 wide:left-0 wide:w-1/2 wide:pr-gutter"
     >
       <View

@@ -9,19 +9,20 @@ import { NAS_ANNOUNCEMENT } from '@/components/nas/announcement'
 import BaselineCard from '@/components/nas/BaselineCard'
 import BayGrid from '@/components/nas/BayGrid'
 import DriveDrawing from '@/components/nas/DriveDrawing'
-import NasAdvice from '@/components/nas/NasAdvice'
 import NasErrorNotice from '@/components/nas/NasErrorNotice'
 import NasInputs from '@/components/nas/NasInputs'
 import NasPicker, { type NasPickerName } from '@/components/nas/NasPicker'
 import NasResultCard from '@/components/nas/NasResultCard'
+import SnapraidNotice from '@/components/nas/SnapraidNotice'
 import UpgradeCard from '@/components/nas/UpgradeCard'
+import WideRaidzNotice from '@/components/WideRaidzNotice'
 import { useWords } from '@/lib/i18n/words'
 import type { StackRoutes } from '@/lib/routes'
 import { useAnnouncement } from '@/lib/useAnnouncement'
 import { useInfoPane } from '@/lib/useInfoPane'
 import { usePanes } from '@/lib/usePanes'
 import { usePicker } from '@/lib/usePicker'
-import { useNasStore } from '@/stores/nasStore'
+import { nasSetup, useNasStore } from '@/stores/nasStore'
 
 export default function NasScreen(): ReactNode {
   const { t } = useWords()
@@ -36,7 +37,8 @@ export default function NasScreen(): ReactNode {
   const findings = (
     <>
       <DriveDrawing />
-      <NasAdvice />
+      <SnapraidNotice />
+      <WideRaidzNotice from={nasSetup} />
       <UpgradeCard />
     </>
   )

@@ -24,8 +24,16 @@ export const classicSetup = derive(useClassicStore, (config) => {
 })
 export type ClassicSetup = ReturnType<typeof classicSetup.getState>
 
+export const rebuildRisk = derive(classicSetup, ({ result }) =>
+  result.warnings.find((warning) => warning.code === 'REBUILD_RISK'),
+)
+
 export function changeClassic(changes: Partial<ClassicConfig>): void {
   change(useClassicStore, changes)
+}
+
+export function switchToSaferLevel(): void {
+  changeClassic({ ...rebuildRisk.getState()?.fixAction })
 }
 
 export function stepDrives(by: number): void {

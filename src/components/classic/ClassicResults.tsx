@@ -4,9 +4,10 @@ import { LEVEL_RULES } from '@/engine'
 import { classicSetup } from '@/stores/classicStore'
 import RatingsCard from '../figures/RatingsCard'
 import ResultCard from '../figures/ResultCard'
-import ClassicCautions from './ClassicCautions'
+import WideRaidzNotice from '../WideRaidzNotice'
 import ClassicErrorNotice from './ClassicErrorNotice'
 import DriveStrip from './DriveStrip'
+import RebuildNotice from './RebuildNotice'
 
 export default function ClassicResults(): ReactNode {
   const level = useStore(classicSetup, ({ config }) => config.level)
@@ -24,7 +25,8 @@ export default function ClassicResults(): ReactNode {
         <>
           <DriveStrip />
           <RatingsCard level={level} />
-          <ClassicCautions />
+          <RebuildNotice />
+          <WideRaidzNotice from={classicSetup} />
         </>
       ) : (
         <ClassicErrorNotice />

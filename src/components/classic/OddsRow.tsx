@@ -14,13 +14,11 @@ export default function OddsRow({ failures, share, half }: Props): ReactNode {
     <View
       accessible
       testID={`odds-${failures}`}
-      className={`max-w-full gap-1 px-2 ${half ? 'min-w-[50%]' : 'min-w-full'}`}
+      className={`flex-row flex-wrap justify-between gap-x-2 gap-y-1 px-2 ${half ? 'w-1/2' : 'w-full'}`}
     >
-      <View className="flex-row justify-between gap-2">
-        <Text className="type-note shrink">{t('failures.count', { count: failures })}</Text>
-        <Text className="type-strong">{percent(share)}</Text>
-      </View>
-      <View className="h-1 rounded-full bg-border">
+      <Text className="type-note max-w-full">{t('failures.count', { count: failures })}</Text>
+      <Text className="type-strong">{percent(share)}</Text>
+      <View className="h-1 w-full rounded-full bg-border">
         <View className="h-1 rounded-full bg-data" style={{ width: `${share * 100}%` }} />
       </View>
     </View>

@@ -1,36 +1,47 @@
 import type { ReactNode } from 'react'
 import { Text } from 'react-native'
-import { calculateClassic, type RebuildRiskWarning } from '@/engine'
+import { useStore } from 'zustand'
+import { calculateClassic, type ClassicConfig } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/names'
-import { changeClassic } from '@/stores/classicStore'
+import { rebuildRisk, switchToSaferLevel } from '@/stores/classicStore'
 import Button from '../Button'
+import Live from '../Live'
 import Notice from '../Notice'
 
-interface Props {
-  warning: RebuildRiskWarning
-}
-
-export default function RebuildNotice({ warning }: Props): ReactNode {
+export default function RebuildNotice(): ReactNode {
   const { t, tb } = useWords()
-  const { readTB, saferLevel, saferDriveCount, fixAction } = warning
+  const saferLevel = useStore(rebuildRisk, (risk) => risk?.saferLevel)
+  const drivesNeeded = useStore(rebuildRisk, (risk) =>
+    risk?.fixAction ? null : risk?.saferDriveCount,
+  )
+  if (!saferLevel) return null
+
   const level = TOPIC_NAMES[saferLevel]
+  const offer = (safer: ClassicConfig): string =>
+    t('rebuild.switch', { level, usable: tb(calculateClassic(safer).usableTB) })
 
   return (
     <Notice
       tone="caution"
       title={t('rebuild.title')}
-      body={t('rebuild.reads', { size: tb(readTB) })}
+      body={
+        <Live from={rebuildRisk}>
+          {(risk) => risk && t('rebuild.reads', { size: tb(risk.readTB) })}
+        </Live>
+      }
       testID="rebuild-risk"
     >
-      {fixAction ? (
+      {drivesNeeded ? (
+        <Text className="type-strong">{t('rebuild.needs', { level, count: drivesNeeded })}</Text>
+      ) : (
         <Button
-          label={t('rebuild.switch', { level, usable: tb(calculateClassic(fixAction).usableTB) })}
-          onPress={() => changeClassic(fixAction)}
+          label={
+            <Live from={rebuildRisk}>{(risk) => risk?.fixAction && offer(risk.fixAction)}</Live>
+          }
+          onPress={switchToSaferLevel}
           testID="classic-safer"
         />
-      ) : (
-        <Text className="type-strong">{t('rebuild.needs', { level, count: saferDriveCount })}</Text>
       )}
     </Notice>
   )

@@ -11,14 +11,14 @@ interface Props {
 
 export default function WorkingLine({ label, how, figure }: Props): ReactNode {
   return (
-    <View accessible className="flex-row items-center gap-3">
-      <View className="flex-1">
+    <View accessible className="flex-row flex-wrap items-center gap-x-3">
+      <View className="min-w-[55%] flex-1">
         <Text className="type-note text-ink">{label}</Text>
         <Text className="type-caption">
           <Live from={classicSetup}>{how}</Live>
         </Text>
       </View>
-      <Text className="type-value max-w-[45%] text-right">
+      <Text className="type-value ml-auto max-w-full">
         <Live from={classicSetup}>{figure}</Live>
       </Text>
     </View>

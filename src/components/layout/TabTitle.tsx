@@ -15,7 +15,7 @@ interface Props {
 export default function TabTitle({ tab, topic, onInfo }: Props): ReactNode {
   const { t } = useWords()
   return (
-    <View className="-mb-1 -mr-2 mt-2 min-h-touch flex-row items-center justify-between">
+    <View className="-mb-1 -mr-2 mt-2 min-h-touch flex-row items-center justify-between wide:mr-0">
       <Text role="heading" className="type-title shrink">
         {t(`tab.${tab}`)}
       </Text>

@@ -16,7 +16,7 @@ export default function ComparisonList({ onPicked }: Props): ReactNode {
   const config = useNasStore()
 
   return (
-    <View className="flex-row flex-wrap gap-y-2">
+    <View testID="comparison" className="flex-row flex-wrap gap-y-2">
       <View className="w-full">
         <Text className="type-note pb-1 wide:w-1/2" style={first}>
           {t('compare.hint')}

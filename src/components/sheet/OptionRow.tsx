@@ -24,15 +24,15 @@ export default function OptionRow(props: Props): ReactNode {
       aria-checked={chosen}
       onPress={onPress}
       testID={testID}
-      className={`min-h-[46px] flex-row items-center gap-2 border-border active:opacity-60 ${framed ? 'grow rounded-card border bg-card px-3.5 py-2.5' : 'border-t py-1'}`}
+      className={`min-h-[46px] flex-row flex-wrap content-center items-center justify-end gap-x-2 border-border active:opacity-60 ${framed ? 'grow rounded-card border bg-card px-3.5 py-2.5' : 'border-t py-1'}`}
     >
-      <View className="flex-1">
+      <View className="min-w-[55%] flex-1">
         <Text className={strong}>{name}</Text>
         {detail && <Text className="type-caption">{detail}</Text>}
       </View>
       {chosen && <Icon name="tick" color="accent" />}
       {figure !== undefined && (
-        <Text aria-hidden={figure === null} className={`${strong} max-w-[50%] text-right`}>
+        <Text aria-hidden={figure === null} className={`${strong} max-w-full`}>
           {figure ?? NO_FIGURE}
         </Text>
       )}

@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, and without it i18next picks wrong Russian plurals.
 import 'intl-pluralrules'
-import { createInstance, type TFunction } from 'i18next'
+import { createInstance, type ParseKeys, type TFunction, type TOptions } from 'i18next'
 import { createContext, use } from 'react'
 import { CATALOGUES, type Catalogue } from '@/locales'
 import type { Locale } from './languages'
@@ -32,8 +32,18 @@ export function wordsFor({ language, numberLocale }: Locale): Words {
     initAsync: false,
     interpolation: { escapeValue: false },
   })
-  const { t } = i18next
+  const t = rememberingPlainText(i18next.t)
   return { t, ...numberFormats(numberLocale, t('unit', { returnObjects: true })) }
+}
+
+/** Each drive asks for the same few fixed words, and a look-up in i18next is slow. */
+function rememberingPlainText(translate: TFunction): TFunction {
+  const known = new Map<ParseKeys, unknown>()
+  return ((key: ParseKeys, values?: TOptions) => {
+    if (values) return translate(key, values)
+    if (!known.has(key)) known.set(key, translate(key))
+    return known.get(key)
+  }) as TFunction
 }
 
 export const WordsContext = createContext<Words | null>(null)

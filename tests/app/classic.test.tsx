@@ -1,0 +1,143 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { Modal } from 'react-native'
+import { State } from 'react-native-gesture-handler'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
+import { classic } from '../support/configs'
+import { byId, isShown, launch, tap, wait } from '../support/phone'
+
+const launchWith = (...setup) => launch({ records: { classic: classic(...setup) } })
+
+async function typeSize(text) {
+  fireEvent.changeText(byId('custom-size'), text)
+  fireEvent(byId('custom-size'), 'submitEditing')
+  await wait()
+}
+
+test('RAID-Z shows both ZFS figures, and the working that leads to them', async () => {
+  await launchWith('Z2', 8)
+  expect(byId('classic-zfs')).toHaveTextContent('42.29 TiB')
+  expect(byId('classic-openzfs')).toHaveTextContent('41.25 TiB')
+  expect(byId('working')).toHaveTextContent(
+    /8 × 8 TB64 TB.*2 × 8 TB−16 TB.*48 TB.*43.66 TiB.*1\/3242.29 TiB.*71.1%.*117 GiB41.25 TiB/,
+  )
+})
+
+test('a typed size is applied, or refused with its cause while the last good size stays', async () => {
+  await launch()
+  await tap('classic-size')
+  await typeSize('7,68 tb')
+  expect(byId('classic-usable')).toHaveTextContent('23.04 TB')
+
+  await tap('classic-size')
+  expect(byId('custom-size')).toHaveDisplayValue('7.68')
+  await typeSize('600 GB')
+  expect(byId('custom-size-error')).toHaveTextContent(/in TB, from 0.1 to 100 TB.*entered as 0.6/)
+  expect(byId('custom-size')).toHaveDisplayValue('600 GB')
+  await tap('sheet-close')
+  expect(byId('classic-size')).toHaveTextContent('7.68 TB')
+})
+
+test('the level picker compares the levels on the current drives', async () => {
+  await launchWith('RAID6', 6)
+  await tap('classic-level')
+  expect(byId('option-RAID50')).toHaveTextContent('RAID 501 to 2 failures · 2 groups32 TB')
+  expect(byId('option-RAID60')).toHaveTextContent(/needs at least 8 drives/)
+  expect(byId('option-RAID6')).toBeChecked()
+})
+
+test('the groups picker offers the valid splits, or says that there is none', async () => {
+  await launchWith('RAID50', 9, 8, 2)
+  expect(byId('classic-fix')).toHaveTextContent(/use 3 groups/)
+  await tap('classic-groups')
+  expect(screen.getAllByRole('radio')).toEqual([byId('option-3')])
+  expect(byId('option-3')).toHaveTextContent(/^3 × 3/)
+  await tap('option-3')
+  expect(byId('rebuild-risk')).toHaveTextContent(/RAID 60 is safer and would work with 10 drives/)
+  expect(isShown('classic-safer')).toBe(false)
+
+  await tap('classic-drives', 'option-7')
+  expect(byId('classic-fix')).toHaveTextContent(/use 8 drives as 2 × 4/)
+  await tap('classic-groups')
+  expect(byId('no-split')).toHaveTextContent(/no valid split of 7 drives/)
+})
+
+test('failing drives shows the outcome, changes no figure and is never stored', async () => {
+  const storage = await launchWith('RAID10', 6, 4)
+  const stored = new Map(storage.items)
+  expect(byId('odds')).toHaveTextContent(/1 failure100%2 failures80%3 failures40%/)
+
+  await tap('drive-3')
+  expect(byId('array-status')).toHaveTextContent('Still running')
+  expect(byId('array-outlook')).toHaveTextContent(/^1 of the other 5 drives/)
+  await tap('drive-4')
+  expect(byId('array-status')).toHaveTextContent('Data lost in group 2')
+  expect(byId('classic-usable')).toHaveTextContent('12 TB')
+  await tap('drive-4')
+  expect(byId('array-status')).toHaveTextContent('Still running')
+  expect(storage.items).toEqual(stored)
+
+  await tap('array-reset')
+  expect(byId('drive-3')).not.toBeChecked()
+  await tap('drive-3', 'classic-size', 'option-6')
+  expect(byId('drive-3')).not.toBeChecked()
+})
+
+test.each([
+  ['RAID0', /loses everything/, /Everything on the array is lost/],
+  ['JBOD', /may keep their data/, /may keep their data/],
+])('%s says what one failure costs', async (level, note, outlook) => {
+  await launchWith(level, 3)
+  await tap('drive-2')
+  expect(byId('classic-failures')).toHaveTextContent(note)
+  expect(byId('array-outlook')).toHaveTextContent(outlook)
+})
+
+test('a held stepper repeats until it is released or reaches its limit', async () => {
+  await launch()
+  const hold = async (steps) => {
+    fireEvent(byId('classic-drives-up'), 'longPress')
+    for (let step = 0; step < steps; step++) await wait(110)
+  }
+  await hold(3)
+  fireEvent(byId('classic-drives-up'), 'pressOut')
+  await wait(1000)
+  expect(byId('classic-drives')).toHaveTextContent('8')
+
+  await hold(20)
+  await tap('classic-drives-down')
+  await wait(1000)
+  expect(byId('classic-drives')).toHaveTextContent('23')
+})
+
+describe('a sheet', () => {
+  const swipe = (translationY) =>
+    act(async () =>
+      fireGestureHandler(getByGestureTestId('sheet-swipe'), [
+        { state: State.BEGAN },
+        { state: State.ACTIVE, translationY },
+        { state: State.END, translationY },
+      ]),
+    )
+
+  beforeEach(async () => {
+    await launch()
+    await tap('classic-level')
+  })
+
+  test('closes on a swipe down, but not on a nudge', async () => {
+    await swipe(20)
+    expect(isShown('sheet')).toBe(true)
+    await swipe(150)
+    expect(isShown('sheet')).toBe(false)
+  })
+
+  test('closes on its backdrop', () => {
+    fireEvent.press(screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }))
+    expect(isShown('sheet')).toBe(false)
+  })
+
+  test("closes on Android's back button", () => {
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose')
+    expect(isShown('sheet')).toBe(false)
+  })
+})

@@ -1,0 +1,105 @@
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native'
+import { colorScheme } from 'nativewind'
+import { BackHandler, Platform, ScrollView } from 'react-native'
+import App from '../../App'
+import { classic } from '../support/configs'
+import { memoryStorage } from '../support/memoryStorage'
+import { byId, isShown, launch, resize, tap, wait } from '../support/phone'
+
+const inputsScroll = () =>
+  screen.UNSAFE_getAllByType(ScrollView).some((view) => within(view).queryByTestId('classic-level'))
+
+test('the inputs are docked on a phone', async () => {
+  await launch()
+  expect([inputsScroll(), isShown('classic-pinned')]).toEqual([false, false])
+})
+
+test.each([
+  ['large text', [320, 640, 2]],
+  ['a short window', [667, 375]],
+])('with %s the inputs scroll and the result is pinned', async (_name, size) => {
+  await launch({ size })
+  expect(inputsScroll()).toBe(true)
+  expect(byId('classic-pinned')).toHaveTextContent('24 TB of 32 TB · 75%')
+})
+
+test('the inputs leave the dock once they measure over 40% of the window', async () => {
+  await launch()
+  fireEvent(byId('classic-inputs'), 'layout', { nativeEvent: { layout: { height: 330 } } })
+  expect(inputsScroll()).toBe(true)
+})
+
+test('rotating keeps failed drives, an open picker and what was typed in it', async () => {
+  await launch()
+  await tap('drive-2', 'classic-size')
+  fireEvent.changeText(byId('custom-size'), '7.6')
+  await resize(844, 390)
+  expect(byId('custom-size')).toHaveDisplayValue('7.6')
+  await tap('sheet-close')
+  expect(byId('drive-2')).toBeChecked()
+})
+
+test('an info sheet stays open through rotations, beside the results where they fit', async () => {
+  const shown = () => ['info-sheet', 'classic-usable', 'classic-level'].filter(isShown)
+  await launch()
+  await tap('classic-info')
+  expect(shown()).toEqual(['info-sheet'])
+  await resize(844, 390)
+  expect(shown()).toEqual(['info-sheet', 'classic-usable'])
+  await resize(390, 844)
+  expect(shown()).toEqual(['info-sheet'])
+  await tap('back')
+  expect(shown()).toEqual(['classic-usable', 'classic-level'])
+})
+
+if (Platform.OS === 'android') {
+  test('the back button closes an info pane', async () => {
+    await launch({ size: [1114, 720] })
+    const listen = jest.spyOn(BackHandler, 'addEventListener')
+    await tap('classic-info')
+    await act(async () => expect(listen.mock.lastCall[1]()).toBe(true))
+    expect([isShown('info-sheet'), isShown('classic-level')]).toEqual([false, true])
+  })
+}
+
+test('from 700 pt the tab bar keeps to the left of the fold', async () => {
+  await launch({ size: [699, 720] })
+  expect(byId('tab-bar')).not.toHaveStyle({ width: '50%' })
+  await resize(700, 720)
+  expect(byId('tab-bar')).toHaveStyle({ width: '50%', paddingRight: 24 })
+})
+
+test('classes become native styles, in light and dark', async () => {
+  await launch()
+  expect(byId('classic-usable')).toHaveStyle({
+    fontFamily: 'Inter_800ExtraBold',
+    fontWeight: undefined,
+    fontSize: 40,
+    color: '#222222',
+  })
+  expect(byId('classic-safer')).toHaveStyle({ minHeight: 44, paddingLeft: 12 })
+  expect(byId('classic-tib')).toHaveStyle({ lineHeight: 17.55 })
+
+  act(() => colorScheme.set('dark'))
+  expect(byId('classic-usable')).toHaveStyle({ color: '#e0e0e0' })
+  expect(byId('classic-safer')).toHaveStyle({ backgroundColor: '#64b5f6' })
+  act(() => colorScheme.set('light'))
+})
+
+test('nothing is drawn until the stored inputs are back', async () => {
+  await launch()
+  const storage = memoryStorage({ classic: classic('RAID6', 12) })
+  const { get } = storage
+  storage.get = (key) => new Promise((resolve) => setTimeout(() => resolve(get(key)), 500))
+  render(<App storage={storage} />)
+  await wait(400)
+  expect(screen.toJSON()).toBeNull()
+  await wait(100)
+  expect(byId('classic-usable')).toHaveTextContent('80 TB')
+})
+
+test('the app works with storage that always fails', async () => {
+  await launch({ storage: Object.assign(memoryStorage(), { fails: () => true }) })
+  await tap('classic-safer')
+  expect(byId('classic-usable')).toHaveTextContent('16 TB')
+})

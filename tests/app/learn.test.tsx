@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native'
+import { LEVELS, SYSTEMS } from '@/engine'
+import { wordsFor } from '@/lib/i18n/words'
+import { byId, isShown, launch, relaunch, tap } from '../support/phone'
+
+const records = { prefs: { tab: 'learn', language: 'system' } }
+
+test('every level and system opens its sheet, with ratings or a method as it needs', async () => {
+  await launch({ records })
+  expect(byId('disclaimers')).toHaveTextContent(
+    /simplified.*relative.*nothing leaves.*not affiliated/,
+  )
+
+  for (const topic of [...LEVELS, ...SYSTEMS]) {
+    await tap(`learn-${topic}`)
+    for (const name of ['Overview', 'Pros', 'Cons', 'Typical uses']) screen.getByText(name)
+    expect([topic, isShown('ratings'), isShown('info-method')]).toEqual([
+      topic,
+      LEVELS.includes(topic),
+      SYSTEMS.includes(topic) || topic.startsWith('Z'),
+    ])
+    await tap('back')
+  }
+})
+
+test('a chosen language outlasts a change of device language, until the choice is undone', async () => {
+  const storage = await launch({ records })
+  await tap('learn-language', 'option-fr')
+  await relaunch({ storage, device: 'ru-RU' })
+  await tap('tab-classic')
+  expect(byId('classic-usable')).toHaveTextContent('24 To')
+
+  await tap('tab-learn', 'learn-language', 'option-system', 'tab-classic')
+  expect(byId('classic-usable')).toHaveTextContent('24 ТБ')
+})
+
+test('Russian plurals are right on an engine with no plural rules of its own', () => {
+  const { t } = wordsFor({ language: 'ru', numberLocale: 'ru' })
+  const nouns = [1, 2, 5, 21, 1.5].map(
+    (count) => t('have.drives', { count }).match(/диск[а-я]*/)[0],
+  )
+  expect(nouns).toEqual(['диск', 'диска', 'дисков', 'диск', 'диска'])
+})

@@ -1,0 +1,96 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { AccessibilityInfo, Modal, Platform } from 'react-native'
+import { classic, nas } from '../support/configs'
+import { byId, isShown, launch, ON_NAS, tap, wait } from '../support/phone'
+
+const spoken = () =>
+  AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text)
+const focused = () => AccessibilityInfo.sendAccessibilityEvent.mock.lastCall[0].props
+const [, reduceMotion] = AccessibilityInfo.addEventListener.mock.calls.findLast(
+  ([event]) => event === 'reduceMotionChanged',
+)
+
+test('each drive is a toggle, read within its group', async () => {
+  await launch({ records: { classic: classic('RAID50', 6, 8, 2) } })
+  const drive = screen.getByRole('switch', { name: 'Drive 3 of group 2, 8 TB, parity' })
+  expect(drive).toBe(byId('drive-6'))
+  await tap('drive-6')
+  expect(drive).toBeChecked()
+})
+
+test('each NAS segment is read on its own, by its bay', async () => {
+  await launch({ records: { prefs: ON_NAS, nas: nas('SYN_RAID5', [4, null, 4, 8]) } })
+  const segments = screen.getAllByRole('img', { name: /^Drive/ })
+  expect(segments.map(({ props }) => props['aria-label'])).toEqual([
+    'Drive 1, 4 TB, data',
+    'Drive 3, 4 TB, data',
+    'Drive 4, 4 TB, parity',
+    'Drive 4, 4 TB, unused',
+  ])
+})
+
+test('a stepper is adjustable, and opens its picker when activated', async () => {
+  await launch()
+  const stepper = screen.getByRole('adjustable', { name: 'Drives' })
+  const perform = (actionName) =>
+    fireEvent(stepper, 'accessibilityAction', { nativeEvent: { actionName } })
+
+  ;['increment', 'increment', 'decrement'].forEach(perform)
+  expect(stepper).toHaveAccessibilityValue({ text: '5' })
+  perform('activate')
+  expect(isShown('option-24')).toBe(true)
+})
+
+test('ratings, the ring, the dash and the tabs can be spoken', async () => {
+  await launch()
+  expect(screen.getByRole('img', { name: 'Speed: 3 out of 5' })).toBeOnTheScreen()
+  const ring = screen.UNSAFE_root.find(
+    (node) =>
+      node.type === 'View' &&
+      node.props.accessible &&
+      node.findAllByProps({ testID: 'classic-efficiency' }).length,
+  )
+  expect(ring).toHaveTextContent('Efficiency75%')
+  expect(
+    screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name: 'Classic' }),
+  ).toBeSelected()
+
+  await tap('classic-drives', 'option-2')
+  expect(byId('classic-usable')).toHaveAccessibleName('No result')
+})
+
+test('a changed result is announced once, and so is a failure', async () => {
+  await launch()
+  await wait(1000)
+  await tap('classic-drives-up', 'classic-drives-up')
+  await wait(1000)
+  await tap('drive-1', 'drive-2')
+  await wait(1000)
+  await tap('classic-drives', 'option-2')
+  await wait(1000)
+  expect(spoken()).toEqual([
+    '40 TB usable, 48 TB raw, 83.3% efficiency',
+    'Data lost\nEverything on the array is lost.',
+    'RAID 5 needs at least 3 drives',
+  ])
+})
+
+test('focus enters a sheet, and comes back to the field that opened it', async () => {
+  await launch()
+  await tap('classic-size')
+  fireEvent(screen.UNSAFE_getByType(Modal), 'show')
+  expect(focused().role).toBe('heading')
+  await tap('option-12')
+  await wait(1000)
+  expect(focused().testID).toBe('classic-size')
+})
+
+test('a sheet moves only while reduced motion is off', async () => {
+  await launch()
+  await tap('classic-size')
+  const animations = [false, true].map((reduced) => {
+    act(() => reduceMotion(reduced))
+    return screen.UNSAFE_getByType(Modal).props.animationType
+  })
+  expect(animations).toEqual(['fade', 'none'])
+})

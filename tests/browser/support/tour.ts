@@ -1,0 +1,42 @@
+import { classic, nas } from '../../support/configs'
+
+const MIXED_SIZES = [30, 1, 8, null, 4, 18, 7.68]
+
+export const TOUR_RECORDS = {
+  classic: classic('RAID5', 4),
+  nas: nas(
+    'SNAPRAID',
+    Array.from({ length: 30 }, (_, bay) => MIXED_SIZES[bay % 7]),
+  ),
+}
+
+/** Every screen, sheet and kind of card, each reached by its taps from the one before. */
+const STOPS = [
+  ['Classic with a caution', ''],
+  ['the level picker', 'classic-level'],
+  ['an invalid setup', 'option-RAID60'],
+  ['a groups picker with no split', 'classic-groups'],
+  ['the drive picker', 'sheet-close classic-drives'],
+  ['the groups picker', 'option-24 classic-groups'],
+  ['a refused size', 'option-3 classic-size custom-size-apply'],
+  ['failed drives', 'option-18 drive-1 drive-2 drive-3 drive-9 drive-10 drive-11'],
+  ['RAID 10 on 24 drives', 'classic-level option-RAID10 drive-1'],
+  ['a wide RAID-Z', 'classic-level option-Z1'],
+  ["a level's info", 'classic-info'],
+  ['NAS with advice', 'back tab-nas'],
+  ["a bay's picker", 'nas-save bay-0'],
+  ['the system picker', 'option-empty nas-system'],
+  ['a change from the baseline', 'option-RAIDZ3'],
+  ['Compare', 'nas-compare'],
+  ['an invalid NAS', 'compare-SHR'],
+  ["a system's info", 'nas-info'],
+  ['Learn', 'back tab-learn'],
+  ['the language picker', 'learn-language'],
+]
+
+export async function tour(app, atEachStop) {
+  for (const [name, taps] of STOPS) {
+    if (taps) await app.tap(taps)
+    await atEachStop(name)
+  }
+}
