@@ -17,7 +17,7 @@ export default function Badge({ text, tone, testID }: Props): ReactNode {
   return (
     <Text
       testID={testID}
-      className={`type-strong shrink overflow-hidden rounded-md px-2.5 py-1 ${TONES[tone]}`}
+      className={`type-strong max-w-full overflow-hidden rounded-md px-2.5 py-1 ${TONES[tone]}`}
     >
       {text}
     </Text>

@@ -40,7 +40,9 @@ test('a typed size is applied, or refused with its cause while the last good siz
 test('the level picker compares the levels on the current drives', async () => {
   await launchWith('RAID6', 6)
   await tap('classic-level')
-  expect(byId('option-RAID50')).toHaveTextContent('RAID 501 to 2 failures · 2 groups32 TB')
+  expect(byId('option-RAID50')).toHaveTextContent(
+    'RAID 50tolerates 1 to 2 failures · 2 groups32 TB',
+  )
   expect(byId('option-RAID60')).toHaveTextContent(/needs at least 8 drives/)
   expect(byId('option-RAID6')).toBeChecked()
 })

@@ -31,7 +31,7 @@ export default function DriveGroup({ group, named }: Props): ReactNode {
   return (
     <View className="gap-1" style={{ maxWidth }}>
       {named && <Text className="type-caption">{t('strip.group', { number: group + 1 })}</Text>}
-      <View className="flex-row flex-wrap gap-1">
+      <View className="flex-row flex-wrap items-start gap-1">
         {countsIn({ min: 1, max: width }).map((number) => (
           <DriveTile
             key={number}

@@ -14,7 +14,7 @@ export default function DriveStrip(): ReactNode {
   return (
     <Card testID="drive-strip">
       <StripHeader />
-      <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+      <View className="flex-row flex-wrap items-start gap-x-3 gap-y-2">
         {countsIn({ min: 0, max: groups - 1 }).map((group) => (
           <DriveGroup key={group} group={group} named={groups > 1} />
         ))}

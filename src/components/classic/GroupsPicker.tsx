@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { Text } from 'react-native'
 import { calculateClassic, validGroupCounts, type ClassicConfig } from '@/engine'
-import { failureCount } from '@/lib/i18n/phrases'
+import { failuresTolerated } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/names'
 import { changeClassic } from '@/stores/classicStore'
@@ -32,7 +32,7 @@ export default function GroupsPicker({ config, onClose }: Props): ReactNode {
           <OptionRow
             key={groupCount}
             name={`${groupCount} × ${driveCount / groupCount}`}
-            detail={failureCount(words, result)}
+            detail={failuresTolerated(words, result)}
             figure={tb(result.usableTB)}
             chosen={groupCount === config.groupCount}
             onPress={() => {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { calculateClassic, LEVELS, withLevel } from '@/engine'
 import type { ClassicConfig, ClassicResult } from '@/engine'
-import { classicReason, failureCount } from '@/lib/i18n/phrases'
+import { classicReason, failuresTolerated } from '@/lib/i18n/phrases'
 import { useWords, type Words } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/names'
 import { changeClassic } from '@/stores/classicStore'
@@ -45,7 +45,7 @@ export default function LevelPicker({ config, onClose }: Props): ReactNode {
 
 function describe(words: Words, option: ClassicConfig, result: ClassicResult): string {
   if (result.error) return classicReason(words, option, result.error)
-  const failures = failureCount(words, result)
+  const failures = failuresTolerated(words, result)
   if (option.groupCount === 1) return failures
   return `${failures} · ${words.t('picker.groups', { count: option.groupCount })}`
 }

@@ -14,7 +14,7 @@ export default function OddsRow({ failures, share, half }: Props): ReactNode {
     <View
       accessible
       testID={`odds-${failures}`}
-      className={`flex-row flex-wrap justify-between gap-x-2 gap-y-1 px-2 ${half ? 'w-1/2' : 'w-full'}`}
+      className={`flex-row flex-wrap items-start justify-between gap-x-2 gap-y-1 px-2 ${half ? 'w-1/2' : 'w-full'}`}
     >
       <Text className="type-note max-w-full">{t('failures.count', { count: failures })}</Text>
       <Text className="type-strong">{percent(share)}</Text>

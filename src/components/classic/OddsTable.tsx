@@ -20,7 +20,7 @@ export default function OddsTable(): ReactNode {
   return (
     <View testID="odds" className="gap-1.5 border-t border-border pt-2">
       <Text className="type-caption">{t('strip.odds')}</Text>
-      <View className="-mx-2 flex-row flex-wrap gap-y-2">
+      <View className="-mx-2 flex-row flex-wrap items-start gap-y-2">
         {odds.map(({ failures, survived, combinations }, row) => (
           <OddsRow
             key={row}

@@ -23,7 +23,7 @@ export default function Headline({ from, tab }: Props): ReactNode {
   return (
     <View className="flex-row flex-wrap justify-between gap-2">
       <View className="max-w-full grow justify-between">
-        <View className="flex-row flex-wrap gap-x-3">
+        <View className="flex-row flex-wrap items-start gap-x-3">
           <View accessible className="max-w-full grow">
             <Text className="type-caption">{t('result.usable')}</Text>
             <Figure

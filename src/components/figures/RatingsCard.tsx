@@ -14,7 +14,7 @@ export default function RatingsCard({ level }: Props): ReactNode {
   const { speed, availability } = LEVEL_RATINGS[level]
   return (
     <Card testID="ratings">
-      <View className="-mt-1 flex-row flex-wrap gap-y-2">
+      <View className="-mt-1 flex-row flex-wrap items-start gap-y-2">
         <Rating label={t('rating.speed')} rating={speed} />
         <Rating label={t('rating.availability')} rating={availability} />
       </View>

@@ -16,7 +16,8 @@ export default function TabTitle({ tab, topic, onInfo }: Props): ReactNode {
   const { t } = useWords()
   return (
     <View className="-mb-1 -mr-2 mt-2 min-h-touch flex-row items-center justify-between wide:mr-0">
-      <Text role="heading" className="type-title shrink">
+      {/* Already large: at full scale a one-word title would break in two. */}
+      <Text role="heading" maxFontSizeMultiplier={1.6} className="type-title shrink">
         {t(`tab.${tab}`)}
       </Text>
       {topic && (

@@ -23,7 +23,7 @@ export default function BaselineCard(): ReactNode {
             })
           : t('baseline.hint')}
       </Text>
-      <View className="flex-row flex-wrap gap-1.5">
+      <View className="flex-row flex-wrap items-start gap-1.5">
         <Button
           kind="outlined"
           label={t('baseline.save')}

@@ -18,7 +18,7 @@ export default function BaselineChange(): ReactNode {
 
   return (
     <FigureRow label={t('baseline.change')}>
-      <View className="max-w-full flex-row flex-wrap gap-1">
+      <View className="max-w-full flex-row flex-wrap items-start gap-1">
         <Badge
           text={t('baseline.usable', { change: signedTB(usableTB) })}
           tone={toneOf(usableTB)}

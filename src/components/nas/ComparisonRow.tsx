@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { SYSTEM_RULES, type NasConfig, type NasResult } from '@/engine'
-import { nasReason } from '@/lib/i18n/phrases'
+import { failuresTolerated, nasReason } from '@/lib/i18n/phrases'
 import { useWords, type Words } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/names'
 import OptionRow from '../sheet/OptionRow'
@@ -32,7 +32,7 @@ function describe(words: Words, config: NasConfig, result: NasResult): string {
 
   const { t, tb, tib } = words
   const { failuresMin: count, unusedTB, zfsEstimateTiB, openZfsTiB } = result
-  const facts = [t('compare.tolerates', { count }), t('drawing.unused', { size: tb(unusedTB) })]
+  const facts = [failuresTolerated(words, result), t('drawing.unused', { size: tb(unusedTB) })]
   if (SYSTEM_RULES[config.system].parityRange) facts.push(t('compare.parity', { count }))
 
   const lines = [facts.join(' · ')]

@@ -35,7 +35,7 @@ function DriveBar({ number, largestTB, segments, half }: Props): ReactNode {
             </View>
           ))}
         </View>
-        <View aria-hidden className="flex-row flex-wrap gap-x-2">
+        <View aria-hidden className="flex-row flex-wrap items-start gap-x-2">
           {segments.map(({ role, sizeTB }) => (
             <Text key={role} className={half ? 'type-tiny max-w-full' : 'type-caption max-w-full'}>
               {t(`drawing.${role}`, { size: tb(sizeTB) })}

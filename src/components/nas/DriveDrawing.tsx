@@ -30,13 +30,13 @@ export default function DriveDrawing(): ReactNode {
         <Text role="heading" className="type-section max-w-full grow">
           {t('drawing.title')}
         </Text>
-        <View aria-hidden className="max-w-full flex-row flex-wrap gap-x-3 gap-y-1">
+        <View aria-hidden className="max-w-full flex-row flex-wrap items-start gap-x-3 gap-y-1">
           {roles.map((role) => (
             <RoleKey key={role} role={role} />
           ))}
         </View>
       </View>
-      <View className="-mx-1.5 flex-row flex-wrap gap-y-0.5">
+      <View className="-mx-1.5 flex-row flex-wrap items-start gap-y-0.5">
         {drives.map(({ index }, position) => (
           <DriveBar
             key={index}

@@ -11,10 +11,10 @@ import { TOPIC_NAMES } from '../names'
 import { LANGUAGE_NAMES, type LanguageChoice } from './languages'
 import type { Words } from './words'
 
-export function failureCount({ t }: Words, { failuresMin, failuresMax }: Result): string {
+export function failuresTolerated({ t }: Words, { failuresMin, failuresMax }: Result): string {
   if (failuresMax === 0) return t('failures.none')
   return failuresMin === failuresMax
-    ? t('failures.count', { count: failuresMin })
+    ? t('failures.tolerates', { count: failuresMin })
     : t('failures.range', { min: failuresMin, count: failuresMax })
 }
 
