@@ -33,7 +33,7 @@ const TEXT_STYLES = {
   '.type-note': { ...regular, fontSize: '13px', lineHeight: '1.35', color: secondary },
   '.type-strong': { ...bold, fontSize: '13px', color: ink },
   '.type-caption': { ...regular, fontSize: '12px', color: secondary },
-  '.type-tiny': { ...regular, fontSize: '11px', color: secondary },
+  '.type-tiny': { ...regular, fontSize: '11px', lineHeight: '1.25', color: secondary },
 }
 
 const WEB_STYLES = {

@@ -23,10 +23,12 @@ test.each([
   expect(byId('classic-pinned')).toHaveTextContent('24 TB of 32 TB · 75%')
 })
 
-test('the inputs leave the dock once they measure over 40% of the window', async () => {
+test('the inputs leave the dock for good once they measure over 40% of the window', async () => {
   await launch()
-  fireEvent(byId('classic-inputs'), 'layout', { nativeEvent: { layout: { height: 330 } } })
-  expect(inputsScroll()).toBe(true)
+  for (const height of [330, 136]) {
+    fireEvent(byId('classic-inputs'), 'layout', { nativeEvent: { layout: { height } } })
+    expect(inputsScroll()).toBe(true)
+  }
 })
 
 test('rotating keeps failed drives, an open picker and what was typed in it', async () => {

@@ -39,7 +39,8 @@ for (const locale of ['en-US', 'de-DE', 'ru-RU', 'ja-JP']) {
         await page.setViewportSize({ width, height })
         const sizes = Array.from({ length: 30 }, (_, bay) => bay + 1)
         await app.open({ nas: nas('RAIDZ2', sizes) })
-        await app.tap('tab-nas')
+        await app.tap('tab-nas nas-save')
+        await app.byId('nas-system').scrollIntoViewIfNeeded()
         for (const testID of ['nas-usable', 'bay-0', 'bay-29', 'nas-drawing']) {
           await expect(app.byId(testID)).toBeInViewport({ ratio: 1 })
         }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native'
 import Pane from '../layout/Pane'
 import PinnedResult from './PinnedResult'
 
@@ -16,18 +16,19 @@ interface Props {
 
 /** One pane with the inputs docked under the results, or after them where they would crowd them. */
 export default function DockedPane({ inputs, children }: Props): ReactNode {
-  const { height, fontScale } = useWindowDimensions()
-  const [inputsHeight, setInputsHeight] = useState(USUAL_INPUTS_HEIGHT * fontScale)
-  const docked = inputsHeight + DOCK_PADDING <= height * LARGEST_DOCK_SHARE
+  const { width, height, fontScale } = useWindowDimensions()
+  const shape = `${width} at ${fontScale}`
 
+  // The tallest so far in this shape of window, so that a tap never sends the inputs back.
+  const [tallest, setTallest] = useState<Record<string, number | undefined>>({})
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    if (layout.height > (tallest[shape] ?? 0)) setTallest({ [shape]: layout.height })
+  }
+
+  const inputsHeight = tallest[shape] ?? USUAL_INPUTS_HEIGHT * fontScale
+  const docked = inputsHeight + DOCK_PADDING <= height * LARGEST_DOCK_SHARE
   const measured = (
-    <View
-      testID="classic-inputs"
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A hidden tab measures 0 in a browser.
-        if (layout.height > 0) setInputsHeight(layout.height)
-      }}
-    >
+    <View testID="classic-inputs" onLayout={measure}>
       {inputs}
     </View>
   )

@@ -18,7 +18,7 @@ export default function StripHeader(): ReactNode {
       <View className="min-h-touch min-w-[60%] flex-1 flex-row flex-wrap content-center items-center justify-end gap-x-2">
         {testing ? (
           <>
-            <View className="min-w-[45%] flex-1 items-end">
+            <View className="min-w-[55%] flex-1 items-end">
               <ArrayStatus />
             </View>
             <Pressable

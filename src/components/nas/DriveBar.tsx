@@ -21,14 +21,14 @@ function DriveBar({ number, largestTB, segments, half }: Props): ReactNode {
         {number}
       </Text>
       <View className="flex-1">
-        <View className="mt-px flex-row">
+        <View className="flex-row">
           {segments.map(({ role, sizeTB }) => (
             <View
               key={role}
               accessible
               role="img"
               aria-label={t('drive.spoken', { number, size: tb(sizeTB), role: t(`role.${role}`) })}
-              className={`h-3 overflow-hidden rounded-sm border ${ROLE_FRAMES[role]}`}
+              className={`overflow-hidden rounded-sm border ${half ? 'h-2.5' : 'h-3'} ${ROLE_FRAMES[role]}`}
               style={{ width: `${(sizeTB / largestTB) * 100}%` }}
             >
               <RoleFill role={role} />

@@ -1,4 +1,4 @@
-/** Runs in the page. Lists text that is clipped or overlapped, small targets, and the fold's use. */
+/** Runs in the page. Lists text that is clipped, broken or overlapped, small targets, and the fold's use. */
 export function layoutFaults() {
   const SLACK = 1.5
   const root = document.querySelector('[aria-modal]') ?? document.getElementById('root')
