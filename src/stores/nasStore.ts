@@ -14,6 +14,10 @@ export const nasSetup = derive(useNasStore, (config) => ({
   result: calculateNas(config),
 }))
 
+export const largestDriveTB = derive(useNasStore, ({ bays }) =>
+  Math.max(...bays.map((bay) => bay.sizeTB ?? 0)),
+)
+
 export function changeNas(changes: Partial<NasConfig>): void {
   change(useNasStore, changes)
 }

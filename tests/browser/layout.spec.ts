@@ -74,3 +74,12 @@ test('with two panes, info replaces the inputs and Compare uses columns', async 
   await app.tap('tab-nas nas-compare')
   expect([await left('compare-SHR'), await left('compare-UNRAID')]).toEqual([true, false])
 })
+
+test('segments are drawn to scale, a 1 TB drive beside a 30 TB one', async ({ app, page }) => {
+  await app.open({ nas: nas('SYN_RAID5', [1, 10, 4]) })
+  await app.tap('tab-nas bay-2 option-30')
+  const widths = await page
+    .getByRole('img', { name: /^Drive/ })
+    .evaluateAll((segments) => segments.map((segment) => segment.getBoundingClientRect().width))
+  expect(widths.map((width) => Math.round(width / widths[0]))).toEqual([1, 1, 9, 1, 29])
+})

@@ -4,15 +4,16 @@ import { shallow } from 'zustand/shallow'
 import type { Segment } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import RoleFill, { ROLE_FRAMES } from '../RoleFill'
+import ToScale from './ToScale'
 
 interface Props {
   number: number
-  largestTB: number
+  driveTB: number
   segments: Segment[]
   half: boolean
 }
 
-function DriveBar({ number, largestTB, segments, half }: Props): ReactNode {
+function DriveBar({ number, driveTB, segments, half }: Props): ReactNode {
   const { t, tb } = useWords()
 
   return (
@@ -21,7 +22,7 @@ function DriveBar({ number, largestTB, segments, half }: Props): ReactNode {
         {number}
       </Text>
       <View className="flex-1">
-        <View className="flex-row">
+        <ToScale sizeTB={driveTB}>
           {segments.map(({ role, sizeTB }) => (
             <View
               key={role}
@@ -29,12 +30,12 @@ function DriveBar({ number, largestTB, segments, half }: Props): ReactNode {
               role="img"
               aria-label={t('drive.spoken', { number, size: tb(sizeTB), role: t(`role.${role}`) })}
               className={`overflow-hidden rounded-sm border ${half ? 'h-2.5' : 'h-3'} ${ROLE_FRAMES[role]}`}
-              style={{ width: `${(sizeTB / largestTB) * 100}%` }}
+              style={{ width: `${(sizeTB / driveTB) * 100}%` }}
             >
               <RoleFill role={role} />
             </View>
           ))}
-        </View>
+        </ToScale>
         <View aria-hidden className="flex-row flex-wrap items-start gap-x-2">
           {segments.map(({ role, sizeTB }) => (
             <Text key={role} className={half ? 'type-tiny max-w-full' : 'type-caption max-w-full'}>

@@ -19,7 +19,6 @@ export default function DriveDrawing(): ReactNode {
   const { valid, segments } = result
   if (!valid) return null
 
-  const largestTB = Math.max(...drives.map((drive) => drive.sizeTB))
   const roles = ROLES.filter((role) =>
     segments.some((parts) => parts.some((part) => part.role === role)),
   )
@@ -37,11 +36,11 @@ export default function DriveDrawing(): ReactNode {
         </View>
       </View>
       <View className="-mx-1.5 flex-row flex-wrap items-start gap-y-0.5">
-        {drives.map(({ index }, position) => (
+        {drives.map(({ index, sizeTB }, position) => (
           <DriveBar
             key={index}
             number={index + 1}
-            largestTB={largestTB}
+            driveTB={sizeTB}
             segments={segments[position]}
             half={twoPanes && drives.length > MOST_IN_ONE_COLUMN}
           />
