@@ -6,7 +6,9 @@ import { usePalette } from '@/lib/usePalette'
 
 const HEIGHT = 10
 const ALONG_THE_FOOT = { position: 'absolute', bottom: 0, left: 0 } as const
-const LINE = { x2: '100%', y1: HEIGHT / 2, y2: HEIGHT / 2 }
+
+// Longer than any bar: on a phone, a line of 100% keeps its first length when the bar grows.
+const LINE = { x2: 2000, y1: HEIGHT / 2, y2: HEIGHT / 2 }
 
 // Dashed lines draw the patterns, since an SVG pattern needs an id that is unique on the page.
 const PATTERNS = {

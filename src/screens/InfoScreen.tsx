@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import { useEffect, type ReactNode } from 'react'
+import ClassicInfoPane from '@/components/classic/ClassicInfoPane'
 import Screen from '@/components/layout/Screen'
 import InfoPane from '@/components/learn/InfoPane'
 import type { StackRoutes } from '@/lib/routes'
@@ -18,7 +19,11 @@ export default function InfoScreen({ navigation, route }: Props): ReactNode {
 
   return (
     <Screen>
-      <InfoPane topic={topic} onBack={navigation.goBack} />
+      {from === 'classic' ? (
+        <ClassicInfoPane onBack={navigation.goBack} />
+      ) : (
+        <InfoPane topic={topic} onBack={navigation.goBack} />
+      )}
     </Screen>
   )
 }

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
-import { Modal } from 'react-native'
+import { Keyboard, Modal } from 'react-native'
 import { State } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { classic } from '../support/configs'
@@ -85,11 +85,12 @@ test('failing drives shows the outcome, changes no figure and is never stored', 
 })
 
 test.each([
-  ['RAID0', /loses everything/, /Everything on the array is lost/],
-  ['JBOD', /may keep their data/, /may keep their data/],
-])('%s says what one failure costs', async (level, note, outlook) => {
-  await launchWith(level, 3)
-  await tap('drive-2')
+  ['RAID0', 3, /loses everything/, /Everything on the array is lost/],
+  ['JBOD', 3, /may keep their data/, /may keep their data/],
+  ['JBOD', 1, /loses everything/, /Everything on the array is lost/],
+])('%s on %i says what one failure costs', async (level, drives, note, outlook) => {
+  await launchWith(level, drives)
+  await tap('drive-1')
   expect(byId('classic-failures')).toHaveTextContent(note)
   expect(byId('array-outlook')).toHaveTextContent(outlook)
 })
@@ -133,8 +134,13 @@ describe('a sheet', () => {
     expect(isShown('sheet')).toBe(false)
   })
 
-  test('closes on its backdrop', () => {
-    fireEvent.press(screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }))
+  test('closes on its backdrop, once the keyboard has been put away', () => {
+    const backdrop = screen.getByTestId('sheet-backdrop', { includeHiddenElements: true })
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true)
+    const dismiss = jest.spyOn(Keyboard, 'dismiss')
+    fireEvent.press(backdrop)
+    expect([isShown('sheet'), dismiss.mock.calls.length]).toEqual([true, 1])
+    fireEvent.press(backdrop)
     expect(isShown('sheet')).toBe(false)
   })
 

@@ -37,7 +37,14 @@ test('a stepper is adjustable, and opens its picker when activated', async () =>
 
   ;['increment', 'increment', 'decrement'].forEach(perform)
   expect(stepper).toHaveAccessibilityValue({ text: '5' })
-  perform('activate')
+  expect(stepper.props.accessibilityActions.map(({ name, label }) => label ?? name)).toEqual([
+    'Increase: Drives',
+    'Decrease: Drives',
+    ...(Platform.OS === 'ios' ? [] : ['activate']),
+  ])
+
+  if (Platform.OS === 'ios') fireEvent(stepper, 'accessibilityTap')
+  else perform('activate')
   expect(isShown('option-24')).toBe(true)
 })
 

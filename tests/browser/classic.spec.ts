@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@/lib/i18n/languages'
 import { expect, test } from './support/app'
 
 test('RAID 60 on 24 × 18 TB in 3 groups takes eight taps and no scrolling', async ({ app }) => {
@@ -26,9 +27,9 @@ test('a group too wide for the card wraps evenly', async ({ app }) => {
   ])
 })
 
-for (const locale of ['en-US', 'de-DE', 'ru-RU']) {
+for (const locale of LANGUAGES) {
   test.describe(locale, () => {
-    test.use({ locale })
+    test.use({ locale, viewport: { width: 360, height: 800 } })
 
     test('no control moves between taps', async ({ app }) => {
       await app.open()
@@ -83,4 +84,15 @@ test('a sheet closes on a swipe and on its backdrop', async ({ app, page }) => {
   await app.tap('classic-level')
   await page.mouse.click(195, 40)
   await expect(app.byId('sheet')).toBeHidden()
+})
+
+test('the custom size and its error stay in view in the strip that a keyboard leaves', async ({
+  app,
+  page,
+}) => {
+  await app.open()
+  await app.tap('classic-size custom-size-apply')
+  await page.setViewportSize({ width: 844, height: 130 })
+  await expect(app.byId('custom-size')).toBeInViewport({ ratio: 1 })
+  await expect(app.byId('custom-size-error')).toBeInViewport({ ratio: 1 })
 })

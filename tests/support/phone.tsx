@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { useLocales } from 'expo-localization'
 import { Dimensions } from 'react-native'
+import { restoreAllDrives } from '@/stores/failedDrivesStore'
 import App from '../../App'
 import { memoryStorage } from './memoryStorage'
 
@@ -19,6 +20,7 @@ export async function launch({
   device = 'en-US',
 } = {}) {
   useLocales.mockReturnValue([{ languageTag: device }])
+  restoreAllDrives()
   await resize(...size)
   render(<App storage={storage} />)
   await wait()

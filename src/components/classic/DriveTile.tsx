@@ -30,7 +30,7 @@ function DriveTile({ drive, number, group, minWidth }: Props): ReactNode {
       accessibilityHint={t('drive.hint')}
       onPress={() => toggleDrive(drive)}
       testID={`drive-${drive + 1}`}
-      className={`items-center overflow-hidden rounded-md border px-px pb-3.5 pt-1.5 active:opacity-60 ${failed ? 'border-dashed border-error bg-error-tint' : ROLE_FRAMES[role]}`}
+      className={`items-center overflow-hidden rounded-md border pb-3.5 pt-1.5 active:opacity-60 ${failed ? 'border-dashed border-error bg-error-tint' : ROLE_FRAMES[role]}`}
       style={{ minWidth }}
     >
       <Text className={failed ? 'type-strong text-error' : 'type-strong'}>

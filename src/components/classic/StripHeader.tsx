@@ -15,26 +15,29 @@ export default function StripHeader(): ReactNode {
       <Text role="heading" className="type-section">
         {t('strip.title')}
       </Text>
-      <View className="min-h-touch min-w-[60%] flex-1 flex-row flex-wrap content-center items-center justify-end gap-x-2">
-        {testing ? (
-          <>
-            <View className="min-w-[55%] flex-1 items-end">
-              <ArrayStatus />
-            </View>
-            <Pressable
-              role="button"
-              onPress={restoreAllDrives}
-              testID="array-reset"
-              className="min-h-touch min-w-touch max-w-full items-end justify-center active:opacity-60"
-            >
-              <Text className="type-strong text-accent">{t('strip.reset')}</Text>
-            </Pressable>
-          </>
-        ) : (
-          <Text testID="array-status" className="type-caption max-w-full text-right">
-            {t('strip.hint')}
-          </Text>
-        )}
+      {/* Two views: a phone breaks the inner row by percentages of the outer one. */}
+      <View className="min-w-[60%] flex-1">
+        <View className="min-h-touch flex-row flex-wrap content-center items-center justify-end gap-x-2">
+          {testing ? (
+            <>
+              <View className="min-w-[55%] flex-1 items-end">
+                <ArrayStatus />
+              </View>
+              <Pressable
+                role="button"
+                onPress={restoreAllDrives}
+                testID="array-reset"
+                className="min-h-touch min-w-touch max-w-full items-end justify-center active:opacity-60"
+              >
+                <Text className="type-strong text-accent">{t('strip.reset')}</Text>
+              </Pressable>
+            </>
+          ) : (
+            <Text testID="array-status" className="type-caption max-w-full text-right">
+              {t('strip.hint')}
+            </Text>
+          )}
+        </View>
       </View>
     </View>
   )

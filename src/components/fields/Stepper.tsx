@@ -7,8 +7,6 @@ import Field from './Field'
 import StepButton from './StepButton'
 
 const IS_WEB = Platform.OS === 'web'
-const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
-const ALL_ACTIONS = [...STEP_ACTIONS, { name: 'activate' }]
 const VALUE_BOX = 'min-w-touch grow items-center justify-center'
 
 interface Props {
@@ -27,6 +25,10 @@ export default function Stepper(props: Props): ReactNode {
   const { t } = useWords()
   const opener = useRef<View>(null)
 
+  const increase = t('action.increase', { name: label })
+  const decrease = t('action.decrease', { name: label })
+  const open = (): void => onOpen?.(opener)
+
   // Screen readers on a phone adjust the whole control; a browser's slider cannot hold buttons.
   const wholeControl: ViewProps = IS_WEB
     ? { role: 'group' }
@@ -34,11 +36,15 @@ export default function Stepper(props: Props): ReactNode {
         accessible: true,
         accessibilityRole: 'adjustable',
         accessibilityValue: { text: String(value) },
-        accessibilityActions: onOpen ? ALL_ACTIONS : STEP_ACTIONS,
+        accessibilityActions: [
+          { name: 'increment', label: increase },
+          { name: 'decrement', label: decrease },
+          // A double tap is this action to TalkBack, and onAccessibilityTap to VoiceOver.
+          ...(onOpen && Platform.OS === 'android' ? [{ name: 'activate' }] : []),
+        ],
+        onAccessibilityTap: open,
         onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
-          actionName === 'activate'
-            ? onOpen?.(opener)
-            : onStep(actionName === 'increment' ? 1 : -1),
+          actionName === 'activate' ? open() : onStep(actionName === 'increment' ? 1 : -1),
       }
   const valueText = <Text className="type-value">{value}</Text>
 
@@ -52,7 +58,7 @@ export default function Stepper(props: Props): ReactNode {
       >
         <StepButton
           icon="minus"
-          label={t('action.decrease', { name: label })}
+          label={decrease}
           disabled={value <= range.min}
           repeats={repeatsDown}
           onStep={() => onStep(-1)}
@@ -63,7 +69,7 @@ export default function Stepper(props: Props): ReactNode {
             ref={IS_WEB ? opener : undefined}
             role="button"
             aria-label={t('field.spoken', { label, value })}
-            onPress={() => onOpen(opener)}
+            onPress={open}
             testID={testID}
             className={`${VALUE_BOX} border-x border-border active:opacity-60`}
           >
@@ -76,7 +82,7 @@ export default function Stepper(props: Props): ReactNode {
         )}
         <StepButton
           icon="plus"
-          label={t('action.increase', { name: label })}
+          label={increase}
           disabled={value >= range.max}
           repeats
           onStep={() => onStep(1)}

@@ -38,8 +38,12 @@ export default function ResultCard({ from, topic, raidz, tab, children }: Props)
         )}
         <FigureRow label={t('result.failures')}>
           <Figure from={from} className="type-caption max-w-full" testID={`${tab}-failures`}>
-            {({ failuresMin, failuresMax }) => (
-              <ToleranceNote topic={topic} min={failuresMin} max={failuresMax} />
+            {({ failuresMin, failuresMax, segments }) => (
+              <ToleranceNote
+                partlySurvives={topic === 'JBOD' && segments.length > 1}
+                min={failuresMin}
+                max={failuresMax}
+              />
             )}
           </Figure>
         </FigureRow>

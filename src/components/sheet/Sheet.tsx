@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react'
 import {
   Animated,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -20,7 +21,7 @@ import { useSheetOffset } from './useSheetOffset'
 interface Props {
   title: string
   subtitle?: string
-  /** Stays in view, above the keyboard, while the choices scroll. */
+  /** Stays in view, above the keyboard: the choices give way first, then the title. */
   footer?: ReactNode
   onClose: () => void
   children: ReactNode
@@ -50,7 +51,8 @@ export default function Sheet({ title, subtitle, footer, onClose, children }: Pr
           aria-hidden
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          // A number pad has no key that puts it away, and closing would lose what was typed.
+          onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
           testID="sheet-backdrop"
           className="absolute inset-0 bg-scrim"
         />
@@ -59,7 +61,7 @@ export default function Sheet({ title, subtitle, footer, onClose, children }: Pr
             <View
               testID="sheet"
               onAccessibilityEscape={onClose}
-              className="shrink rounded-t-sheet bg-card"
+              className="shrink justify-end rounded-t-sheet bg-card"
               style={{ ...padding, paddingBottom: insets.bottom + 12 }}
             >
               <SwipeArea onMove={onMove} onRelease={onRelease}>
