@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { Pressable, Text, View } from 'react-native'
 import { useStore } from 'zustand'
 import { useWords } from '@/lib/i18n/words'
-import { restoreAllDrives, failureOutcome } from '@/stores/failedDrivesStore'
+import { failureOutcome, restoreAllDrives } from '@/stores/failedDrivesStore'
 import ArrayStatus from './ArrayStatus'
 
 /** As tall with a status as without, so that the drives stay under the thumb. */
