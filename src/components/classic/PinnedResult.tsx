@@ -9,22 +9,16 @@ import Emphasis from '../Emphasis'
 /** Keeps usable, raw and efficiency in view when the inputs are too tall to dock. */
 export default function PinnedResult(): ReactNode {
   const words = useWords()
-  const { t, tb, percent } = words
   const { result } = useStore(classicSetup)
-  const figures = {
-    usable: tb(result.usableTB),
-    raw: tb(result.rawTB),
-    efficiency: percent(result.efficiency),
-  }
 
   return (
     <Text
       role="img"
-      aria-label={result.valid ? resultSummary(words, result) : t('result.none')}
+      aria-label={result.valid ? resultSummary(words, result) : words.t('result.none')}
       testID="classic-pinned"
       className="type-caption text-center"
     >
-      {result.valid ? <Emphasis text={t('result.pinned', figures)} /> : NO_FIGURE}
+      {result.valid ? <Emphasis text={resultSummary(words, result, 'pinned')} /> : NO_FIGURE}
     </Text>
   )
 }

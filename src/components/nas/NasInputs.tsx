@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { BAY_RANGE, clamp, drivesBeyond, SYSTEM_RULES } from '@/engine'
+import { BAY_RANGE, clamp, SYSTEM_RULES } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/names'
 import type { OpenPicker } from '@/lib/usePicker'
@@ -21,7 +21,7 @@ export default function NasInputs({ onOpen }: Props): ReactNode {
   const system = useNasStore((config) => config.system)
   const parityCount = useNasStore((config) => config.parityCount)
   const bayCount = useNasStore(({ bays }) => bays.length)
-  const full = useNasStore(({ bays }) => drivesBeyond(bays, bays.length - 1).length > 0)
+  const full = useNasStore(({ bays }) => bays.every((bay) => bay.sizeTB !== null))
   const { maxBays, parityRange } = SYSTEM_RULES[system]
 
   return (

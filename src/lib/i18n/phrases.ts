@@ -18,11 +18,15 @@ export function failuresTolerated({ t }: Words, { failuresMin, failuresMax }: Re
     : t('failures.range', { min: failuresMin, count: failuresMax })
 }
 
-export function resultSummary(words: Words, result: Result): string {
-  return words.t('result.summary', {
-    usable: words.tb(result.usableTB),
-    raw: words.tb(result.rawTB),
-    efficiency: words.percent(result.efficiency),
+export function resultSummary(
+  { t, tb, percent }: Words,
+  { usableTB, rawTB, efficiency }: Result,
+  wording: 'summary' | 'pinned' = 'summary',
+): string {
+  return t(`result.${wording}`, {
+    usable: tb(usableTB),
+    raw: tb(rawTB),
+    efficiency: percent(efficiency),
   })
 }
 
