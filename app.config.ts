@@ -3,7 +3,7 @@ import 'tsx/cjs'
 import type { ExpoConfig } from 'expo/config'
 import { version } from './package.json'
 import { LANGUAGES } from './src/lib/i18n/languages'
-import { PALETTES } from './src/lib/palette'
+import { PALETTES } from './src/lib/theme/palette'
 
 const BUNDLE_ID = 'app.raidstoragecalculator'
 

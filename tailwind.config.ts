@@ -1,7 +1,7 @@
 import type { Config } from 'tailwindcss'
 import plugin from 'tailwindcss/plugin'
-import { GUTTER, TWO_PANE_WIDTH } from './src/lib/metrics'
-import { PALETTES, type Palette } from './src/lib/palette'
+import { GUTTER, TWO_PANE_WIDTH } from './src/lib/layout/metrics'
+import { PALETTES, type Palette } from './src/lib/theme/palette'
 
 const forWeb = (process.env.NATIVEWIND_OS ?? 'web') === 'web'
 

@@ -1,6 +1,6 @@
 // Draws the app's icons into assets/: three drives, the last of them parity.
 import { chromium } from '@playwright/test'
-import { PALETTES } from '../src/lib/palette'
+import { PALETTES } from '../src/lib/theme/palette'
 import { LAUNCH_OPTIONS } from './browser'
 
 const { accent, parity, page: white } = PALETTES.light

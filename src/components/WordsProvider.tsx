@@ -2,7 +2,7 @@ import { useLocales } from 'expo-localization'
 import { useEffect, useMemo, type ReactNode } from 'react'
 import { chooseLocale } from '@/lib/i18n/languages'
 import { WordsContext, wordsFor } from '@/lib/i18n/words'
-import { declareLanguage } from '@/lib/screenReader'
+import { declareLanguage } from '@/lib/a11y/screenReader'
 import { usePrefsStore } from '@/stores/prefsStore'
 
 interface Props {

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useState, type ReactNode } from 'react'
-import type { TabRoutes } from '@/lib/routes'
+import type { TabRoutes } from '@/lib/layout/routes'
 import ClassicScreen from '@/screens/ClassicScreen'
 import LearnScreen from '@/screens/LearnScreen'
 import NasScreen from '@/screens/NasScreen'

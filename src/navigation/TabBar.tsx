@@ -2,8 +2,8 @@ import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs
 import { use, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { TABS, type Tab } from '@/lib/routes'
-import { usePanes } from '@/lib/usePanes'
+import { TABS, type Tab } from '@/lib/layout/routes'
+import { usePanes } from '@/lib/layout/usePanes'
 import TabButton from './TabButton'
 
 interface Props {

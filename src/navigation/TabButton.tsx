@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { Platform, Pressable, Text, View } from 'react-native'
-import Icon, { type IconName } from '@/components/Icon'
+import Icon, { type IconName } from '@/components/ui/Icon'
 import { useWords } from '@/lib/i18n/words'
-import type { Tab } from '@/lib/routes'
+import type { Tab } from '@/lib/layout/routes'
 
 const ICONS: Record<Tab, IconName> = { classic: 'array', nas: 'enclosure', learn: 'book' }
 

@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native'
-import { PALETTES, type Palette } from '@/lib/palette'
+import { PALETTES, type Palette } from '@/lib/theme/palette'
 
 function withPalette(theme: Theme, { page }: Palette): Theme {
   return { ...theme, colors: { ...theme.colors, background: page, card: page } }

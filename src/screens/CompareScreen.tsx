@@ -1,11 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import type { ReactNode } from 'react'
-import BackTitle from '@/components/layout/BackTitle'
-import Pane from '@/components/layout/Pane'
-import Screen from '@/components/layout/Screen'
+import BackTitle from '@/components/ui/panes/BackTitle'
+import Pane from '@/components/ui/panes/Pane'
+import Screen from '@/components/ui/panes/Screen'
 import ComparisonList from '@/components/nas/ComparisonList'
 import { useWords } from '@/lib/i18n/words'
-import type { StackRoutes } from '@/lib/routes'
+import type { StackRoutes } from '@/lib/layout/routes'
 
 type Props = NativeStackScreenProps<StackRoutes, 'compare'>
 

@@ -1,10 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import { useEffect, type ReactNode } from 'react'
 import ClassicInfoPane from '@/components/classic/ClassicInfoPane'
-import Screen from '@/components/layout/Screen'
+import Screen from '@/components/ui/panes/Screen'
 import InfoPane from '@/components/learn/InfoPane'
-import type { StackRoutes } from '@/lib/routes'
-import { usePanes } from '@/lib/usePanes'
+import type { StackRoutes } from '@/lib/layout/routes'
+import { usePanes } from '@/lib/layout/usePanes'
 
 type Props = NativeStackScreenProps<StackRoutes, 'info'>
 

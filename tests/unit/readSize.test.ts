@@ -1,4 +1,4 @@
-import { readSize } from '@/lib/readSize'
+import { readSize } from '@/lib/input/readSize'
 
 test.each([
   ['7.68', 7.68],

@@ -3,7 +3,7 @@ import { useStore } from 'zustand'
 import { arrayStatus } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { failureOutcome } from '@/stores/failedDrivesStore'
-import Badge from '../Badge'
+import Badge from '../ui/Badge'
 
 export default function ArrayStatus(): ReactNode {
   const words = useWords()

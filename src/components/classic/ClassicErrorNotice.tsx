@@ -4,8 +4,8 @@ import { LEVEL_RULES, type ClassicConfig } from '@/engine'
 import { classicReason } from '@/lib/i18n/phrases'
 import { useWords, type Words } from '@/lib/i18n/words'
 import { changeClassic, classicSetup } from '@/stores/classicStore'
-import Button from '../Button'
-import Notice from '../Notice'
+import Button from '../ui/Button'
+import Notice from '../ui/Notice'
 
 export default function ClassicErrorNotice(): ReactNode {
   const words = useWords()

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react'
 import { DRIVE_RANGE, groupCountRange, LEVEL_RULES } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import { TOPIC_NAMES } from '@/lib/names'
-import type { OpenPicker } from '@/lib/usePicker'
+import { TOPIC_NAMES } from '@/lib/topics/names'
+import type { OpenPicker } from '@/lib/input/usePicker'
 import { stepDrives, stepGroups, useClassicStore } from '@/stores/classicStore'
-import FieldGrid from '../fields/FieldGrid'
-import SelectField from '../fields/SelectField'
-import Stepper from '../fields/Stepper'
+import FieldGrid from '../ui/fields/FieldGrid'
+import SelectField from '../ui/fields/SelectField'
+import Stepper from '../ui/fields/Stepper'
 import type { ClassicPickerName } from './ClassicPicker'
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
-import type { Topic } from '@/lib/names'
+import type { Topic } from '@/lib/topics/names'
 import { useClassicStore } from '@/stores/classicStore'
-import TabTitle from '../layout/TabTitle'
+import TabTitle from '../ui/panes/TabTitle'
 
 interface Props {
   onInfo: (topic: Topic) => void

@@ -4,7 +4,7 @@ import { useStore } from 'zustand'
 import { useWords } from '@/lib/i18n/words'
 import { classicSetup } from '@/stores/classicStore'
 import { toggleDrive, useFailedDrivesStore } from '@/stores/failedDrivesStore'
-import RoleFill, { ROLE_FRAMES } from '../RoleFill'
+import RoleFill, { ROLE_FRAMES } from '../result/RoleFill'
 
 interface Props {
   /** Counted from 0 across groups. */

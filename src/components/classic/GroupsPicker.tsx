@@ -3,10 +3,10 @@ import { Text } from 'react-native'
 import { calculateClassic, validGroupCounts, type ClassicConfig } from '@/engine'
 import { failuresTolerated } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
-import { TOPIC_NAMES } from '@/lib/names'
+import { TOPIC_NAMES } from '@/lib/topics/names'
 import { changeClassic } from '@/stores/classicStore'
-import OptionRow from '../sheet/OptionRow'
-import Sheet from '../sheet/Sheet'
+import OptionRow from '../ui/sheet/OptionRow'
+import Sheet from '../ui/sheet/Sheet'
 
 interface Props {
   config: ClassicConfig

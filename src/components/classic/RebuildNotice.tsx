@@ -3,11 +3,11 @@ import { Text } from 'react-native'
 import { useStore } from 'zustand'
 import { calculateClassic, type ClassicConfig } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import { TOPIC_NAMES } from '@/lib/names'
+import { TOPIC_NAMES } from '@/lib/topics/names'
 import { rebuildRisk, switchToSaferLevel } from '@/stores/classicStore'
-import Button from '../Button'
+import Button from '../ui/Button'
 import Live from '../Live'
-import Notice from '../Notice'
+import Notice from '../ui/Notice'
 
 export default function RebuildNotice(): ReactNode {
   const { t, tb } = useWords()

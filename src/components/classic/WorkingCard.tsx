@@ -4,7 +4,7 @@ import { useStore } from 'zustand'
 import { LEVEL_RULES } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { classicSetup } from '@/stores/classicStore'
-import Card from '../Card'
+import Card from '../ui/Card'
 import RaidzWorking from './RaidzWorking'
 import WorkingLine from './WorkingLine'
 

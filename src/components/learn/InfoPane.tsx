@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
-import { TOPIC_NAMES, type Topic } from '@/lib/names'
-import BackTitle from '../layout/BackTitle'
-import Pane from '../layout/Pane'
+import { TOPIC_NAMES, type Topic } from '@/lib/topics/names'
+import BackTitle from '../ui/panes/BackTitle'
+import Pane from '../ui/panes/Pane'
 import InfoSheet from './InfoSheet'
 
 interface Props {

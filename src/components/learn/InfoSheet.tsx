@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
 import { Text } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
-import { isLevel, METHODS, sheetOf } from '@/lib/infoSheets'
-import type { Topic } from '@/lib/names'
-import Card from '../Card'
-import RatingsCard from '../figures/RatingsCard'
+import { isLevel, METHODS, sheetOf } from '@/lib/topics/infoSheets'
+import type { Topic } from '@/lib/topics/names'
+import Card from '../ui/Card'
+import RatingsCard from '../result/RatingsCard'
 import PointList from './PointList'
 
 interface Props {

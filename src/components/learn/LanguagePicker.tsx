@@ -3,8 +3,8 @@ import { LANGUAGE_CHOICES } from '@/lib/i18n/languages'
 import { languageName } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { changePrefs, usePrefsStore } from '@/stores/prefsStore'
-import OptionRow from '../sheet/OptionRow'
-import Sheet from '../sheet/Sheet'
+import OptionRow from '../ui/sheet/OptionRow'
+import Sheet from '../ui/sheet/Sheet'
 
 interface Props {
   onClose: () => void

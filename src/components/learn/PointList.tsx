@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
-import Card from '../Card'
-import Icon from '../Icon'
+import Card from '../ui/Card'
+import Icon from '../ui/Icon'
 
 interface Props {
   title: string

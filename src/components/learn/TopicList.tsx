@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
 import { Pressable, Text, View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
-import { sheetOf } from '@/lib/infoSheets'
-import { TOPIC_NAMES, type Topic } from '@/lib/names'
-import Card from '../Card'
-import Icon from '../Icon'
+import { sheetOf } from '@/lib/topics/infoSheets'
+import { TOPIC_NAMES, type Topic } from '@/lib/topics/names'
+import Card from '../ui/Card'
+import Icon from '../ui/Icon'
 
 interface Props {
   title: string

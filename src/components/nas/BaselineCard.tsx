@@ -2,11 +2,11 @@ import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 import { useStore } from 'zustand'
 import { useWords } from '@/lib/i18n/words'
-import { TOPIC_NAMES } from '@/lib/names'
+import { TOPIC_NAMES } from '@/lib/topics/names'
 import { clearBaseline, saveBaseline, useBaselineStore } from '@/stores/baselineStore'
 import { changeNas, nasSetup } from '@/stores/nasStore'
-import Button from '../Button'
-import Card from '../Card'
+import Button from '../ui/Button'
+import Card from '../ui/Card'
 
 export default function BaselineCard(): ReactNode {
   const { t, tb } = useWords()

@@ -5,8 +5,8 @@ import { differenceFrom } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { useBaselineStore } from '@/stores/baselineStore'
 import { nasSetup } from '@/stores/nasStore'
-import Badge from '../Badge'
-import FigureRow from '../figures/FigureRow'
+import Badge from '../ui/Badge'
+import FigureRow from '../result/FigureRow'
 
 export default function BaselineChange(): ReactNode {
   const { t, signed, signedTB } = useWords()

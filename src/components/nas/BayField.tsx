@@ -2,7 +2,7 @@ import { memo, useRef, type ReactNode } from 'react'
 import { Pressable, Text, type View } from 'react-native'
 import type { Bay } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import type { OpenPicker } from '@/lib/usePicker'
+import type { OpenPicker } from '@/lib/input/usePicker'
 
 interface Props extends Bay {
   narrow: boolean

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
-import { usePanes } from '@/lib/usePanes'
-import type { OpenPicker } from '@/lib/usePicker'
+import { usePanes } from '@/lib/layout/usePanes'
+import type { OpenPicker } from '@/lib/input/usePicker'
 import { useNasStore } from '@/stores/nasStore'
-import Card from '../Card'
+import Card from '../ui/Card'
 import BayField from './BayField'
 import type { NasPickerName } from './NasPicker'
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 import { compareSystems } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import { usePanes } from '@/lib/usePanes'
+import { usePanes } from '@/lib/layout/usePanes'
 import { changeNas, useNasStore } from '@/stores/nasStore'
 import ComparisonRow from './ComparisonRow'
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react'
 import { SYSTEM_RULES, type NasConfig, type NasResult } from '@/engine'
 import { failuresTolerated, nasReason } from '@/lib/i18n/phrases'
 import { useWords, type Words } from '@/lib/i18n/words'
-import { TOPIC_NAMES } from '@/lib/names'
-import OptionRow from '../sheet/OptionRow'
+import { TOPIC_NAMES } from '@/lib/topics/names'
+import OptionRow from '../ui/sheet/OptionRow'
 
 interface Props {
   config: NasConfig

@@ -3,7 +3,7 @@ import { Text, View } from 'react-native'
 import { shallow } from 'zustand/shallow'
 import type { Segment } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import RoleFill, { ROLE_FRAMES } from '../RoleFill'
+import RoleFill, { ROLE_FRAMES } from '../result/RoleFill'
 import ToScale from './ToScale'
 
 interface Props {

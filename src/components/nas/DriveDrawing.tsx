@@ -3,11 +3,11 @@ import { Text, View } from 'react-native'
 import { useStore } from 'zustand'
 import { drivesIn, ROLES } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import { usePanes } from '@/lib/usePanes'
+import { usePanes } from '@/lib/layout/usePanes'
 import { nasSetup } from '@/stores/nasStore'
-import Card from '../Card'
+import Card from '../ui/Card'
 import DriveBar from './DriveBar'
-import RoleKey from './RoleKey'
+import RoleKey from '../result/RoleKey'
 
 const MOST_IN_ONE_COLUMN = 10
 

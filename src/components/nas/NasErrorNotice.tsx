@@ -4,8 +4,8 @@ import { drivesIn, mostCommonSize, type NasConfig, type NasError } from '@/engin
 import { nasReason } from '@/lib/i18n/phrases'
 import { useWords, type Words } from '@/lib/i18n/words'
 import { nasSetup } from '@/stores/nasStore'
-import Button from '../Button'
-import Notice from '../Notice'
+import Button from '../ui/Button'
+import Notice from '../ui/Notice'
 import { changeBays } from './changeBays'
 
 export default function NasErrorNotice(): ReactNode {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react'
 import { SYSTEMS } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import { TOPIC_NAMES } from '@/lib/names'
-import { sheetOf } from '@/lib/infoSheets'
+import { TOPIC_NAMES } from '@/lib/topics/names'
+import { sheetOf } from '@/lib/topics/infoSheets'
 import { changeNas, setBaySize, useNasStore } from '@/stores/nasStore'
-import OptionRow from '../sheet/OptionRow'
-import Sheet from '../sheet/Sheet'
-import SizePicker from '../sheet/SizePicker'
+import OptionRow from '../ui/sheet/OptionRow'
+import Sheet from '../ui/sheet/Sheet'
+import SizePicker from '../ui/sheet/SizePicker'
 
 /** The system's picker, or a bay's by its index. */
 export type NasPickerName = 'system' | number

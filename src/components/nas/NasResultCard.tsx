@@ -3,9 +3,9 @@ import { useStore } from 'zustand'
 import { SYSTEM_RULES } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { nasSetup } from '@/stores/nasStore'
-import Figure from '../figures/Figure'
-import FigureRow from '../figures/FigureRow'
-import ResultCard from '../figures/ResultCard'
+import Figure from '../result/Figure'
+import FigureRow from '../result/FigureRow'
+import ResultCard from '../result/ResultCard'
 import BaselineChange from './BaselineChange'
 
 export default function NasResultCard(): ReactNode {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { useWords } from '@/lib/i18n/words'
 import { nasSetup } from '@/stores/nasStore'
-import Notice from '../Notice'
+import Notice from '../ui/Notice'
 
 export default function SnapraidNotice(): ReactNode {
   const { t } = useWords()

@@ -3,9 +3,9 @@ import { Text } from 'react-native'
 import { findBiggestUpgrade } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { setBaySize, useNasStore } from '@/stores/nasStore'
-import Button from '../Button'
-import Card from '../Card'
-import Emphasis from '../Emphasis'
+import Button from '../ui/Button'
+import Card from '../ui/Card'
+import Emphasis from '../ui/Emphasis'
 
 export default function UpgradeCard(): ReactNode {
   const { t, tb } = useWords()

@@ -1,5 +1,5 @@
 import { BAY_RANGE, drivesBeyond, SYSTEM_RULES, withBayCount, type Bay } from '@/engine'
-import { askToConfirm } from '@/lib/confirm'
+import { askToConfirm } from '@/lib/input/confirm'
 import type { Words } from '@/lib/i18n/words'
 import { changeNas, useNasStore } from '@/stores/nasStore'
 

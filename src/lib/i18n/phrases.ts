@@ -7,7 +7,7 @@ import type {
   NasError,
   Result,
 } from '@/engine'
-import { TOPIC_NAMES } from '../names'
+import { TOPIC_NAMES } from '../topics/names'
 import { LANGUAGE_NAMES, type LanguageChoice } from './languages'
 import type { Words } from './words'
 

@@ -15,7 +15,7 @@ import {
   type Range,
 } from '@/engine'
 import { LANGUAGE_CHOICES } from '../i18n/languages'
-import { TABS } from '../routes'
+import { TABS } from '../layout/routes'
 
 const within = ({ min, max }: Range): z.ZodNumber => z.number().min(min).max(max)
 const sizeTB = within(SIZE_RANGE_TB)

@@ -1,5 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native'
-import type { Topic } from './names'
+import type { Topic } from '../topics/names'
 
 export const TABS = ['classic', 'nas', 'learn'] as const
 export type Tab = (typeof TABS)[number]

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { useWords } from '@/lib/i18n/words'
-import Emphasis from '../Emphasis'
+import Emphasis from '../ui/Emphasis'
 
 interface Props {
   /** Whether some drives outlive the loss of the array, as in a JBOD of two or more. */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
-import { useWords, type Words } from './i18n/words'
+import { useWords, type Words } from '../i18n/words'
 import { announce } from './screenReader'
 
 /** Longer than a held stepper's step, so that only the value it stops on is spoken. */

@@ -1,7 +1,7 @@
 import { useRef, type ReactNode } from 'react'
 import { Pressable, Text, type View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
-import type { Opener } from '@/lib/usePicker'
+import type { Opener } from '@/lib/input/usePicker'
 import Icon from '../Icon'
 import Field from './Field'
 

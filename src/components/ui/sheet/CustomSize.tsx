@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react'
 import { Text, TextInput, View } from 'react-native'
 import { SIZE_RANGE_TB } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import { readSize, type SizeProblem } from '@/lib/readSize'
-import { announce } from '@/lib/screenReader'
-import { usePalette } from '@/lib/usePalette'
+import { readSize, type SizeProblem } from '@/lib/input/readSize'
+import { announce } from '@/lib/a11y/screenReader'
+import { usePalette } from '@/lib/theme/usePalette'
 import Button from '../Button'
 
 interface Props {

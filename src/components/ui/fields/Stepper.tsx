@@ -2,7 +2,7 @@ import { useRef, type ReactNode } from 'react'
 import { Platform, Pressable, Text, View, type ViewProps } from 'react-native'
 import type { Range } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import type { Opener } from '@/lib/usePicker'
+import type { Opener } from '@/lib/input/usePicker'
 import Field from './Field'
 import StepButton from './StepButton'
 

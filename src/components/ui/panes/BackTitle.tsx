@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react'
 import { Text, View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
-import { moveFocusTo } from '@/lib/screenReader'
+import { moveFocusTo } from '@/lib/a11y/screenReader'
 import IconButton from '../IconButton'
 
 interface Props {

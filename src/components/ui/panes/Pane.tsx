@@ -2,8 +2,8 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { use, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { SIDE_MARGIN } from '@/lib/metrics'
-import { usePanes } from '@/lib/usePanes'
+import { SIDE_MARGIN } from '@/lib/layout/metrics'
+import { usePanes } from '@/lib/layout/usePanes'
 
 interface Props {
   /** `both` spans two panes and leaves the side padding to its content. */

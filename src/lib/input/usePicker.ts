@@ -1,6 +1,6 @@
 import { useEffect, useState, type RefObject } from 'react'
 import type { View } from 'react-native'
-import { moveFocusTo } from './screenReader'
+import { moveFocusTo } from '../a11y/screenReader'
 
 /** The control that opened a picker, which gets the focus back. */
 export type Opener = RefObject<View | null>

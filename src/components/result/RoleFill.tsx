@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import Svg, { Line } from 'react-native-svg'
 import type { Role } from '@/engine'
-import { usePalette } from '@/lib/usePalette'
+import { usePalette } from '@/lib/theme/usePalette'
 
 const HEIGHT = 10
 const ALONG_THE_FOOT = { position: 'absolute', bottom: 0, left: 0 } as const

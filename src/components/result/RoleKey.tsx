@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 import type { Role } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import RoleFill, { ROLE_FRAMES } from '../RoleFill'
+import RoleFill, { ROLE_FRAMES } from './RoleFill'
 
 interface Props {
   role: Role

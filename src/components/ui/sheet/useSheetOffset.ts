@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 import { Animated } from 'react-native'
-import { useMotion } from '@/lib/useMotion'
+import { useMotion } from '@/lib/a11y/useMotion'
 
 const RISE = 240
 const CLOSING_DISTANCE = 64

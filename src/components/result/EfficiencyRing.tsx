@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native'
 import Svg, { Circle } from 'react-native-svg'
 import { useWords } from '@/lib/i18n/words'
-import { usePalette } from '@/lib/usePalette'
+import { usePalette } from '@/lib/theme/usePalette'
 import Live from '../Live'
 import Figure, { type ResultSource } from './Figure'
 

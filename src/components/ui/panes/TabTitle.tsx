@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
-import { TOPIC_NAMES, type Topic } from '@/lib/names'
-import type { Tab } from '@/lib/routes'
+import { TOPIC_NAMES, type Topic } from '@/lib/topics/names'
+import type { Tab } from '@/lib/layout/routes'
 import IconButton from '../IconButton'
 
 interface Props {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 import { useStore } from 'zustand'
 import { useWords } from '@/lib/i18n/words'
-import { usePanes } from '@/lib/usePanes'
+import { usePanes } from '@/lib/layout/usePanes'
 import EfficiencyRing from './EfficiencyRing'
 import Figure, { type ResultSource } from './Figure'
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { LEVEL_RATINGS, type Level } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import Card from '../Card'
+import Card from '../ui/Card'
 import Rating from './Rating'
 
 interface Props {

@@ -4,7 +4,7 @@ import { useStore } from 'zustand'
 import { resultSummary } from '@/lib/i18n/phrases'
 import { NO_FIGURE, useWords } from '@/lib/i18n/words'
 import { classicSetup } from '@/stores/classicStore'
-import Emphasis from '../Emphasis'
+import Emphasis from '../ui/Emphasis'
 
 /** Keeps usable, raw and efficiency in view when the inputs are too tall to dock. */
 export default function PinnedResult(): ReactNode {

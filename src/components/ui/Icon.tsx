@@ -11,8 +11,8 @@ import minus from '@/icons/minus.svg'
 import plus from '@/icons/plus.svg'
 import tick from '@/icons/tick.svg'
 import warning from '@/icons/warning.svg'
-import type { Palette } from '@/lib/palette'
-import { usePalette } from '@/lib/usePalette'
+import type { Palette } from '@/lib/theme/palette'
+import { usePalette } from '@/lib/theme/usePalette'
 
 const DRAWINGS = {
   array,
