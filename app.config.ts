@@ -36,6 +36,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    // Built with Xcode 27, an app that has not adopted scenes is killed at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: [...LANGUAGES] }],
     [
       'expo-splash-screen',

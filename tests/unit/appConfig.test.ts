@@ -34,3 +34,8 @@ test('iOS and Android are told of every language, and may rotate', () => {
   )
   expect(application.activity[0].$['android:screenOrientation']).toBe('unspecified')
 })
+
+test('iOS adopts scenes, without which a build from Xcode 27 is killed at launch', () => {
+  const { UIApplicationSceneManifest: manifest } = release._internal.modResults.ios.infoPlist
+  expect(manifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1)
+})
