@@ -130,3 +130,31 @@ test('the last change wins over a slow earlier write, which holds up no other re
   await settle()
   expect(storage.record('classic').driveCount).toBe(6)
 })
+
+describe('after a failed read of prefs', () => {
+  let storage
+  beforeEach(async () => {
+    storage = memoryStorage({ prefs: { tab: 'classic', language: 'ko' } })
+    storage.fails = (operation) => operation === 'get'
+    await launch(storage)
+  })
+
+  test('a change of tab keeps the stored language, and brings it back', async () => {
+    changePrefs({ tab: 'learn' })
+    await settle()
+    expect(storage.record('prefs').language).toBe('ko')
+
+    storage.fails = () => false
+    changePrefs({ tab: 'nas' })
+    await settle()
+    expect(storage.record('prefs')).toEqual({ tab: 'nas', language: 'ko' })
+    expect(usePrefsStore.getState().language).toBe('ko')
+  })
+
+  test('a newly chosen language wins', async () => {
+    storage.fails = () => false
+    changePrefs({ language: 'fr' })
+    await settle()
+    expect(storage.record('prefs').language).toBe('fr')
+  })
+})

@@ -16,14 +16,19 @@ export function storedRecord<T>(
   key: string,
   schema: z.ZodType<T>,
   store: StoreApi<T>,
+  /** After a failed read, takes what the user has not changed since from the stored record. */
+  recover?: (stored: T) => void,
 ): StoredRecord {
+  let unread = false
   let unsaved = false
   let writes = Promise.resolve()
 
+  /** Throws if the storage fails. A record that is absent or corrupt gives the defaults. */
   async function read(): Promise<T> {
+    const json = await storage.get(key)
+    unread = false
     try {
-      const json = await storage.get(key)
-      return json === null ? store.getInitialState() : schema.parse(JSON.parse(json))
+      return schema.parse(JSON.parse(json ?? ''))
     } catch {
       return store.getInitialState()
     }
@@ -31,9 +36,10 @@ export function storedRecord<T>(
 
   async function write(): Promise<void> {
     if (!unsaved) return
-    unsaved = false
-    const value = store.getState()
     try {
+      if (unread && recover) recover(await read())
+      unsaved = false
+      const value = store.getState()
       await (value === null ? storage.remove(key) : storage.set(key, JSON.stringify(value)))
     } catch {
       unsaved = true
@@ -41,7 +47,10 @@ export function storedRecord<T>(
   }
 
   return {
-    restore: async () => store.setState(await read(), true),
+    restore: async () => {
+      unread = true
+      store.setState(await read().catch(store.getInitialState), true)
+    },
     watch: (onChange) =>
       store.subscribe(() => {
         unsaved = true
