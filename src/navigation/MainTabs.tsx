@@ -9,6 +9,8 @@ import TabBar from './TabBar'
 
 const Tabs = createBottomTabNavigator<TabRoutes>()
 
+const KEEP_TOPIC = { merge: true }
+
 const lastTab = (): keyof TabRoutes => usePrefsStore.getState().tab
 
 export default function MainTabs(): ReactNode {
@@ -16,10 +18,15 @@ export default function MainTabs(): ReactNode {
   return (
     <Tabs.Navigator
       initialRouteName={firstTab}
+      // Else Android's Back visits the first tab on its way out, and that is stored as the last.
+      backBehavior="none"
       screenOptions={{ headerShown: false }}
       screenListeners={({ route }) => ({ focus: () => changePrefs({ tab: route.name }) })}
       tabBar={({ state, navigation }) => (
-        <TabBar index={state.index} onPick={navigation.navigate} />
+        <TabBar
+          index={state.index}
+          onPick={(tab) => navigation.navigate(tab, undefined, KEEP_TOPIC)}
+        />
       )}
     >
       <Tabs.Screen name="classic" component={ClassicScreen} />

@@ -57,6 +57,14 @@ test('an info sheet stays open through rotations, beside the results where they 
 })
 
 if (Platform.OS === 'android') {
+  test('the back button leaves the app from any tab, and that tab is stored', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener')
+    const storage = await launch()
+    await tap('tab-nas')
+    await act(async () => expect(listen.mock.lastCall[1]()).toBe(false))
+    expect(storage.record('prefs').tab).toBe('nas')
+  })
+
   test('the back button closes an info pane', async () => {
     await launch({ size: [1114, 720] })
     const listen = jest.spyOn(BackHandler, 'addEventListener')
@@ -107,4 +115,10 @@ test('the app works with storage that always fails', async () => {
   await launch({ storage: Object.assign(memoryStorage(), { fails: () => true }) })
   await tap('classic-safer')
   expect(byId('classic-usable')).toHaveTextContent('16 TB')
+})
+
+test("in two panes, Learn's sheet is still open after a visit to another tab", async () => {
+  await launch({ size: [1114, 720] })
+  await tap('tab-learn', 'learn-UNRAID', 'tab-nas', 'tab-learn')
+  expect(byId('info-sheet')).toHaveTextContent(/Each data drive has its own filesystem/)
 })
