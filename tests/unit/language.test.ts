@@ -45,3 +45,15 @@ test('uncertain odds never show as 100% or 0%', () => {
 test('a change carries its sign', () => {
   expect([4, -0.5, 0].map(wordsOn('en').signedTB)).toEqual(['+4 TB', '−0.5 TB', '±0 TB'])
 })
+
+test('a tie rounds up, also where the platform would round it to even', () => {
+  const { NumberFormat } = Intl
+  const onIos = jest
+    .spyOn(Intl, 'NumberFormat')
+    .mockImplementation(
+      (tag, style) => new NumberFormat(tag, { ...style, roundingMode: 'halfEven' }),
+    )
+  const { percent, number } = wordsOn('en')
+  onIos.mockRestore()
+  expect([percent(13 / 16), percent(41 / 80), number(1.0005)]).toEqual(['81.3%', '51.3%', '1.001'])
+})

@@ -14,12 +14,21 @@ export interface NumberFormats {
 /** What is neither certain nor impossible never rounds to 100% or 0%. */
 const UNCERTAIN = { min: 0.001, max: 0.999 }
 
+type Format = (value: number) => string
+
+/** Hermes on iOS rounds a tie to even. Twelve digits keep a tie that binary cannot hold exactly. */
+function roundTieUp(value: number, places: number): number {
+  return Math.round(Number((value * 10 ** places).toPrecision(12))) / 10 ** places
+}
+
 export function numberFormats(locale: string, units: Catalogue['unit']): NumberFormats {
-  const formatter = (options: Intl.NumberFormatOptions): ((value: number) => string) =>
-    new Intl.NumberFormat(locale, options).format
-  const number = formatter({ maximumFractionDigits: 3 })
-  const twoDecimals = formatter({ minimumFractionDigits: 2, maximumFractionDigits: 2 })
-  const percent = formatter({ style: 'percent', maximumFractionDigits: 1 })
+  const formatter = (places: number, options: Intl.NumberFormatOptions): Format => {
+    const { format } = new Intl.NumberFormat(locale, options)
+    return (value) => format(roundTieUp(value, places))
+  }
+  const number = formatter(3, { maximumFractionDigits: 3 })
+  const twoDecimals = formatter(2, { minimumFractionDigits: 2, maximumFractionDigits: 2 })
+  const percent = formatter(3, { style: 'percent', maximumFractionDigits: 1 })
 
   // Hermes on iOS has no signDisplay.
   const signed = (value: number): string =>
