@@ -9,6 +9,13 @@ const upwardImports = LAYERS.slice(1).map((layer, position) => ({
   from: LAYERS.slice(0, position + 1).map((above) => `./src/${above}`),
 }))
 
+const IMPORT_ORDER = {
+  groups: ['external', 'internal', 'parent', 'sibling'],
+  pathGroups: [{ pattern: '@/**', group: 'internal' }],
+  pathGroupsExcludedImportTypes: [],
+  alphabetize: { order: 'asc', caseInsensitive: true },
+}
+
 module.exports = defineConfig([
   globalIgnores(['android', 'ios', 'build', 'dist', '.expo', 'test-results']),
   expo,
@@ -35,6 +42,25 @@ module.exports = defineConfig([
       'import/no-restricted-paths': [
         'error',
         { zones: [{ target: './src/engine', from: '.', except: ['./src/engine'] }] },
+      ],
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['src/engine/**', 'src/components/ui/{AppText,Touchable,Spoken}.tsx'],
+    rules: {
+      'import/order': ['error', IMPORT_ORDER],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Text', 'Pressable', 'Button', 'TouchableOpacity', 'TouchableHighlight'],
+          message: 'Use AppText or Touchable.',
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'JSXAttribute[name.name=accessible][value=null]', message: 'Use Spoken.' },
       ],
     },
   },

@@ -1,8 +1,8 @@
 import { useLocales } from 'expo-localization'
 import { useEffect, useMemo, type ReactNode } from 'react'
+import { declareLanguage } from '@/lib/a11y/screenReader'
 import { chooseLocale } from '@/lib/i18n/languages'
 import { WordsContext, wordsFor } from '@/lib/i18n/words'
-import { declareLanguage } from '@/lib/a11y/screenReader'
 import { usePrefsStore } from '@/stores/prefsStore'
 
 interface Props {

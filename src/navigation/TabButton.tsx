@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react'
-import { Platform, Pressable, Text, View } from 'react-native'
+import { Platform, View } from 'react-native'
+import AppText from '@/components/ui/AppText'
 import Icon, { type IconName } from '@/components/ui/Icon'
+import Touchable from '@/components/ui/Touchable'
 import { useWords } from '@/lib/i18n/words'
 import type { Tab } from '@/lib/layout/routes'
 
@@ -18,20 +20,20 @@ interface Props {
 export default function TabButton({ tab, active, onPick }: Props): ReactNode {
   const { t } = useWords()
   return (
-    <Pressable
+    <Touchable
       role={ROLE}
       aria-selected={active}
       onPress={() => onPick(tab)}
       testID={`tab-${tab}`}
-      className="min-w-[28%] shrink items-center gap-0.5 pb-1.5 pt-1 active:opacity-60"
+      className="min-w-[28%] shrink items-center gap-0.5 pb-1.5 pt-1"
     >
       <View
         className={`h-[3px] w-[18px] rounded-full ${active ? 'bg-accent' : 'bg-transparent'}`}
       />
       <Icon name={ICONS[tab]} color={active ? 'accent' : 'muted'} size={26} />
-      <Text className={`type-caption text-center ${active ? 'text-accent' : 'text-muted'}`}>
+      <AppText kind="caption" className={`text-center ${active ? 'text-accent' : 'text-muted'}`}>
         {t(`tab.${tab}`)}
-      </Text>
-    </Pressable>
+      </AppText>
+    </Touchable>
   )
 }

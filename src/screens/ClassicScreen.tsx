@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react'
-import Card from '@/components/ui/Card'
 import { CLASSIC_ANNOUNCEMENT } from '@/components/classic/announcement'
 import ClassicInfoPane from '@/components/classic/ClassicInfoPane'
 import ClassicInputs from '@/components/classic/ClassicInputs'
@@ -8,12 +7,13 @@ import ClassicResults from '@/components/classic/ClassicResults'
 import ClassicTitle from '@/components/classic/ClassicTitle'
 import DockedPane from '@/components/classic/DockedPane'
 import WorkingCard from '@/components/classic/WorkingCard'
+import { useInfoPane } from '@/components/learn/useInfoPane'
+import Card from '@/components/ui/Card'
 import Pane from '@/components/ui/panes/Pane'
 import Screen from '@/components/ui/panes/Screen'
 import { useAnnouncement } from '@/lib/a11y/useAnnouncement'
-import { useInfoPane } from '@/components/learn/useInfoPane'
-import { usePanes } from '@/lib/layout/usePanes'
 import { usePicker } from '@/lib/input/usePicker'
+import { usePanes } from '@/lib/layout/usePanes'
 
 export default function ClassicScreen(): ReactNode {
   const { twoPanes } = usePanes()

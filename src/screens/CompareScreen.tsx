@@ -1,9 +1,9 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import type { ReactNode } from 'react'
+import ComparisonList from '@/components/nas/ComparisonList'
 import BackTitle from '@/components/ui/panes/BackTitle'
 import Pane from '@/components/ui/panes/Pane'
 import Screen from '@/components/ui/panes/Screen'
-import ComparisonList from '@/components/nas/ComparisonList'
 import { useWords } from '@/lib/i18n/words'
 import type { StackRoutes } from '@/lib/layout/routes'
 

@@ -1,8 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import { useEffect, type ReactNode } from 'react'
 import ClassicInfoPane from '@/components/classic/ClassicInfoPane'
-import Screen from '@/components/ui/panes/Screen'
 import InfoPane from '@/components/learn/InfoPane'
+import Screen from '@/components/ui/panes/Screen'
 import type { StackRoutes } from '@/lib/layout/routes'
 import { usePanes } from '@/lib/layout/usePanes'
 

@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react'
-import { Text } from 'react-native'
+import Disclaimers from '@/components/learn/Disclaimers'
+import InfoSheet from '@/components/learn/InfoSheet'
+import LanguagePicker from '@/components/learn/LanguagePicker'
+import TopicList from '@/components/learn/TopicList'
+import { useInfoPane } from '@/components/learn/useInfoPane'
+import AppText from '@/components/ui/AppText'
 import Card from '@/components/ui/Card'
 import FieldGrid from '@/components/ui/fields/FieldGrid'
 import SelectField from '@/components/ui/fields/SelectField'
 import Pane from '@/components/ui/panes/Pane'
 import Screen from '@/components/ui/panes/Screen'
 import TabTitle from '@/components/ui/panes/TabTitle'
-import Disclaimers from '@/components/learn/Disclaimers'
-import InfoSheet from '@/components/learn/InfoSheet'
-import LanguagePicker from '@/components/learn/LanguagePicker'
-import TopicList from '@/components/learn/TopicList'
 import { LEVELS, SYSTEMS } from '@/engine'
 import { languageName } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
-import { TOPIC_NAMES } from '@/lib/topics/names'
-import { useInfoPane } from '@/components/learn/useInfoPane'
-import { usePanes } from '@/lib/layout/usePanes'
 import { usePicker } from '@/lib/input/usePicker'
+import { usePanes } from '@/lib/layout/usePanes'
+import { TOPIC_NAMES } from '@/lib/topics/names'
 import { usePrefsStore } from '@/stores/prefsStore'
 
 export default function LearnScreen(): ReactNode {
@@ -49,9 +49,9 @@ export default function LearnScreen(): ReactNode {
       </Pane>
       {topic && (
         <Pane key={topic} side="second">
-          <Text role="heading" className="type-figure py-1.5">
+          <AppText role="heading" kind="figure" className="py-1.5">
             {TOPIC_NAMES[topic]}
-          </Text>
+          </AppText>
           <InfoSheet topic={topic} />
         </Pane>
       )}

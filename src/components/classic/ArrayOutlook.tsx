@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react'
-import { Text } from 'react-native'
 import { useStore } from 'zustand'
 import { LEVEL_RULES } from '@/engine'
 import { arrayOutlook } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { useClassicStore } from '@/stores/classicStore'
 import { failureOutcome } from '@/stores/failedDrivesStore'
+import AppText from '../ui/AppText'
 
 /** What another failure would do or, until a drive has failed, how to read the parity drives. */
 export default function ArrayOutlook(): ReactNode {
@@ -16,8 +16,8 @@ export default function ArrayOutlook(): ReactNode {
   if (!outcome && (redundancy === 'mirror' || tolerance === 0)) return null
 
   return (
-    <Text testID="array-outlook" className="type-caption">
+    <AppText testID="array-outlook" kind="caption">
       {outcome ? arrayOutlook(words, level, outcome) : words.t('strip.spreadParity')}
-    </Text>
+    </AppText>
   )
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react'
 import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native'
-import Pane from '../ui/panes/Pane'
 import PinnedResult from '../result/PinnedResult'
+import Pane from '../ui/panes/Pane'
 
 const LARGEST_DOCK_SHARE = 0.4
 const DOCK_PADDING = 17

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react'
-import { Text, useWindowDimensions, View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand'
 import { countsIn } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { CARD_INSET } from '@/lib/layout/metrics'
 import { usePanes } from '@/lib/layout/usePanes'
 import { classicSetup } from '@/stores/classicStore'
+import AppText from '../ui/AppText'
 import DriveTile from './DriveTile'
 
 const TILE_WIDTH = 48
@@ -30,7 +31,7 @@ export default function DriveGroup({ group, named }: Props): ReactNode {
 
   return (
     <View className="gap-1" style={{ maxWidth }}>
-      {named && <Text className="type-caption">{t('strip.group', { number: group + 1 })}</Text>}
+      {named && <AppText kind="caption">{t('strip.group', { number: group + 1 })}</AppText>}
       <View className="flex-row flex-wrap items-start gap-1">
         {countsIn({ min: 1, max: width }).map((number) => (
           <DriveTile

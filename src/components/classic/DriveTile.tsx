@@ -1,10 +1,11 @@
 import { memo, type ReactNode } from 'react'
-import { Pressable, Text } from 'react-native'
 import { useStore } from 'zustand'
 import { useWords } from '@/lib/i18n/words'
 import { classicSetup } from '@/stores/classicStore'
 import { toggleDrive, useFailedDrivesStore } from '@/stores/failedDrivesStore'
 import RoleFill, { ROLE_FRAMES } from '../result/RoleFill'
+import AppText from '../ui/AppText'
+import Touchable from '../ui/Touchable'
 
 interface Props {
   /** Counted from 0 across groups. */
@@ -23,24 +24,24 @@ function DriveTile({ drive, number, group, minWidth }: Props): ReactNode {
   const facts = { number, size: tb(sizeTB), role: t(`role.${role}`) }
 
   return (
-    <Pressable
+    <Touchable
       role="switch"
       aria-checked={failed}
       aria-label={group ? t('drive.spokenInGroup', { ...facts, group }) : t('drive.spoken', facts)}
       accessibilityHint={t('drive.hint')}
       onPress={() => toggleDrive(drive)}
       testID={`drive-${drive + 1}`}
-      className={`items-center overflow-hidden rounded-md border pb-3.5 pt-1.5 active:opacity-60 ${failed ? 'border-dashed border-error bg-error-tint' : ROLE_FRAMES[role]}`}
+      className={`items-center overflow-hidden rounded-md border pb-3.5 pt-1.5 ${failed ? 'border-dashed border-error bg-error-tint' : ROLE_FRAMES[role]}`}
       style={{ minWidth }}
     >
-      <Text className={failed ? 'type-strong text-error' : 'type-strong'}>
+      <AppText kind="strong" className={failed ? 'text-error' : ''}>
         {failed ? '×' : number}
-      </Text>
-      <Text className={failed ? 'type-tiny text-error' : 'type-tiny'}>
+      </AppText>
+      <AppText kind="tiny" className={failed ? 'text-error' : ''}>
         {t(failed ? 'tile.failed' : `tile.${role}`)}
-      </Text>
+      </AppText>
       {!failed && <RoleFill role={role} />}
-    </Pressable>
+    </Touchable>
   )
 }
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
-import { Text } from 'react-native'
 import { calculateClassic, validGroupCounts, type ClassicConfig } from '@/engine'
 import { failuresTolerated } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
 import { changeClassic } from '@/stores/classicStore'
+import AppText from '../ui/AppText'
 import OptionRow from '../ui/sheet/OptionRow'
 import Sheet from '../ui/sheet/Sheet'
 
@@ -22,9 +22,9 @@ export default function GroupsPicker({ config, onClose }: Props): ReactNode {
   return (
     <Sheet title={t('field.groups')} subtitle={t('picker.splitKey')} onClose={onClose}>
       {groupCounts.length === 0 && (
-        <Text testID="no-split" className="type-body pb-4">
+        <AppText testID="no-split" kind="body" className="pb-4">
           {t('picker.noSplit', { level: TOPIC_NAMES[level], count: driveCount })}
-        </Text>
+        </AppText>
       )}
       {groupCounts.map((groupCount) => {
         const result = calculateClassic({ ...config, groupCount })

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/shallow'
 import { survivalOdds } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { classicSetup } from '@/stores/classicStore'
+import AppText from '../ui/AppText'
 import OddsRow from './OddsRow'
 
 const MOST_IN_ONE_COLUMN = 3
@@ -19,7 +20,7 @@ export default function OddsTable(): ReactNode {
 
   return (
     <View testID="odds" className="gap-1.5 border-t border-border pt-2">
-      <Text className="type-caption">{t('strip.odds')}</Text>
+      <AppText kind="caption">{t('strip.odds')}</AppText>
       <View className="-mx-2 flex-row flex-wrap items-start gap-y-2">
         {odds.map(({ failures, survived, combinations }, row) => (
           <OddsRow

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react'
-import { Text } from 'react-native'
 import { useStore } from 'zustand'
 import { calculateClassic, type ClassicConfig } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
 import { rebuildRisk, switchToSaferLevel } from '@/stores/classicStore'
-import Button from '../ui/Button'
 import Live from '../Live'
+import AppText from '../ui/AppText'
+import Button from '../ui/Button'
 import Notice from '../ui/Notice'
 
 export default function RebuildNotice(): ReactNode {
@@ -33,7 +33,7 @@ export default function RebuildNotice(): ReactNode {
       testID="rebuild-risk"
     >
       {drivesNeeded ? (
-        <Text className="type-strong">{t('rebuild.needs', { level, count: drivesNeeded })}</Text>
+        <AppText kind="strong">{t('rebuild.needs', { level, count: drivesNeeded })}</AppText>
       ) : (
         <Button
           label={

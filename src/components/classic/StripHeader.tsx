@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react'
-import { Pressable, Text, View } from 'react-native'
+import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { useWords } from '@/lib/i18n/words'
 import { failureOutcome, restoreAllDrives } from '@/stores/failedDrivesStore'
+import AppText from '../ui/AppText'
+import Touchable from '../ui/Touchable'
 import ArrayStatus from './ArrayStatus'
 
 /** As tall with a status as without, so that the drives stay under the thumb. */
@@ -12,9 +14,9 @@ export default function StripHeader(): ReactNode {
 
   return (
     <View className="-mb-2 -mt-2.5 flex-row flex-wrap items-center gap-x-2">
-      <Text role="heading" className="type-section">
+      <AppText role="heading" kind="section">
         {t('strip.title')}
-      </Text>
+      </AppText>
       {/* Two views: a phone breaks the inner row by percentages of the outer one. */}
       <View className="min-w-[60%] flex-1">
         <View className="min-h-touch flex-row flex-wrap content-center items-center justify-end gap-x-2">
@@ -23,19 +25,20 @@ export default function StripHeader(): ReactNode {
               <View className="min-w-[55%] flex-1 items-end">
                 <ArrayStatus />
               </View>
-              <Pressable
-                role="button"
+              <Touchable
                 onPress={restoreAllDrives}
                 testID="array-reset"
-                className="min-h-touch min-w-touch max-w-full items-end justify-center active:opacity-60"
+                className="min-h-touch min-w-touch max-w-full items-end justify-center"
               >
-                <Text className="type-strong text-accent">{t('strip.reset')}</Text>
-              </Pressable>
+                <AppText kind="strong" className="text-accent">
+                  {t('strip.reset')}
+                </AppText>
+              </Touchable>
             </>
           ) : (
-            <Text testID="array-status" className="type-caption max-w-full text-right">
+            <AppText testID="array-status" kind="caption" className="max-w-full text-right">
               {t('strip.hint')}
-            </Text>
+            </AppText>
           )}
         </View>
       </View>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
-import { Text } from 'react-native'
 import { useStore } from 'zustand'
 import { LEVEL_RULES } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { classicSetup } from '@/stores/classicStore'
+import AppText from '../ui/AppText'
 import Card from '../ui/Card'
 import RaidzWorking from './RaidzWorking'
 import WorkingLine from './WorkingLine'
@@ -42,9 +42,9 @@ export default function WorkingCard(): ReactNode {
         figure={({ result }) => tib(result.reportedTiB)}
       />
       {raidz && <RaidzWorking />}
-      <Text className="type-caption border-t border-border pt-2">
+      <AppText kind="caption" className="border-t border-border pt-2">
         {t(raidz ? 'working.otherOverhead' : 'working.overhead')}
-      </Text>
+      </AppText>
     </Card>
   )
 }

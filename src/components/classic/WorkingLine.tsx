@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import { View } from 'react-native'
 import { classicSetup, type ClassicSetup } from '@/stores/classicStore'
 import Live from '../Live'
+import AppText from '../ui/AppText'
+import Spoken from '../ui/Spoken'
 
 interface Props {
   label: string
@@ -11,16 +13,18 @@ interface Props {
 
 export default function WorkingLine({ label, how, figure }: Props): ReactNode {
   return (
-    <View accessible className="flex-row flex-wrap items-center gap-x-3">
+    <Spoken className="flex-row flex-wrap items-center gap-x-3">
       <View className="min-w-[55%] flex-1">
-        <Text className="type-note text-ink">{label}</Text>
-        <Text className="type-caption">
+        <AppText kind="note" className="text-ink">
+          {label}
+        </AppText>
+        <AppText kind="caption">
           <Live from={classicSetup}>{how}</Live>
-        </Text>
+        </AppText>
       </View>
-      <Text className="type-value ml-auto max-w-full">
+      <AppText kind="value" className="ml-auto max-w-full">
         <Live from={classicSetup}>{figure}</Live>
-      </Text>
-    </View>
+      </AppText>
+    </Spoken>
   )
 }

@@ -1,5 +1,5 @@
-import { arrayOutlook, arrayStatus, classicReason, resultSummary } from '@/lib/i18n/phrases'
 import type { Announcement } from '@/lib/a11y/useAnnouncement'
+import { arrayOutlook, arrayStatus, classicReason, resultSummary } from '@/lib/i18n/phrases'
 import { classicSetup } from '@/stores/classicStore'
 import { failureOutcome } from '@/stores/failedDrivesStore'
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import { View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
+import AppText from '../ui/AppText'
 
 const NOTES = ['simplified', 'relative', 'private', 'trademarks'] as const
 
@@ -9,9 +10,9 @@ export default function Disclaimers(): ReactNode {
   return (
     <View testID="disclaimers" className="gap-2 px-1 pt-2">
       {NOTES.map((note) => (
-        <Text key={note} className="type-note">
+        <AppText key={note} kind="note">
           {t(`learn.${note}`)}
-        </Text>
+        </AppText>
       ))}
     </View>
   )

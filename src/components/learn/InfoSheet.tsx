@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
-import { Text } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
 import { isLevel, METHODS, sheetOf } from '@/lib/topics/infoSheets'
 import type { Topic } from '@/lib/topics/names'
-import Card from '../ui/Card'
 import RatingsCard from '../result/RatingsCard'
+import AppText from '../ui/AppText'
+import Card from '../ui/Card'
 import PointList from './PointList'
 
 interface Props {
@@ -19,20 +19,20 @@ export default function InfoSheet({ topic }: Props): ReactNode {
   return (
     <>
       <Card title={t('info.overview')} testID="info-sheet">
-        <Text className="type-body">{overview}</Text>
+        <AppText kind="body">{overview}</AppText>
       </Card>
       <PointList title={t('info.pros')} points={pros} icon="plus" color="good" />
       <PointList title={t('info.cons')} points={cons} icon="minus" color="error" />
       <Card title={t('info.uses')}>
-        <Text className="type-body">{uses}</Text>
+        <AppText kind="body">{uses}</AppText>
       </Card>
       {isLevel(topic) && <RatingsCard level={topic} />}
       {method && (
         <Card title={t('working.title')} testID="info-method">
           {method.map((paragraph) => (
-            <Text key={paragraph} className="type-body">
+            <AppText key={paragraph} kind="body">
               {t(`method.${paragraph}`)}
-            </Text>
+            </AppText>
           ))}
         </Card>
       )}

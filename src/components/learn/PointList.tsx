@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import { View } from 'react-native'
+import AppText from '../ui/AppText'
 import Card from '../ui/Card'
 import Icon from '../ui/Icon'
 
@@ -16,7 +17,9 @@ export default function PointList({ title, points, icon, color }: Props): ReactN
       {points.map((point) => (
         <View key={point} className="flex-row gap-1.5">
           <Icon name={icon} color={color} size={22} />
-          <Text className="type-body flex-1">{point}</Text>
+          <AppText kind="body" className="flex-1">
+            {point}
+          </AppText>
         </View>
       ))}
     </Card>

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react'
-import { Pressable, Text, View } from 'react-native'
+import { View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
 import { sheetOf } from '@/lib/topics/infoSheets'
 import { TOPIC_NAMES, type Topic } from '@/lib/topics/names'
+import AppText from '../ui/AppText'
 import Card from '../ui/Card'
 import Icon from '../ui/Icon'
+import Touchable from '../ui/Touchable'
 
 interface Props {
   title: string
@@ -20,21 +22,20 @@ export default function TopicList({ title, topics, shown, onOpen }: Props): Reac
     <Card title={title}>
       <View className="-mb-2">
         {topics.map((topic) => (
-          <Pressable
+          <Touchable
             key={topic}
-            role="button"
             onPress={() => onOpen(topic)}
             testID={`learn-${topic}`}
-            className="min-h-touch flex-row items-center gap-2 border-t border-border py-2 active:opacity-60"
+            className="min-h-touch flex-row items-center gap-2 border-t border-border py-2"
           >
             <View className="flex-1">
-              <Text className={topic === shown ? 'type-value text-accent' : 'type-value'}>
+              <AppText kind="value" className={topic === shown ? 'text-accent' : ''}>
                 {TOPIC_NAMES[topic]}
-              </Text>
-              <Text className="type-caption">{t(`topic.${sheetOf(topic)}.tagline`)}</Text>
+              </AppText>
+              <AppText kind="caption">{t(`topic.${sheetOf(topic)}.tagline`)}</AppText>
             </View>
             <Icon name="forward" color={topic === shown ? 'accent' : 'muted'} />
-          </Pressable>
+          </Touchable>
         ))}
       </View>
     </Card>

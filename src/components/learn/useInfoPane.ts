@@ -2,9 +2,9 @@ import { useNavigation, useRoute, type RouteProp } from '@react-navigation/nativ
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack'
 import { useEffect } from 'react'
 import { BackHandler, Platform } from 'react-native'
-import type { Topic } from '@/lib/topics/names'
 import type { StackRoutes, TabRoutes } from '@/lib/layout/routes'
 import { usePanes } from '@/lib/layout/usePanes'
+import type { Topic } from '@/lib/topics/names'
 
 interface InfoPane {
   topic: Topic | undefined

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { useWords } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
 import { clearBaseline, saveBaseline, useBaselineStore } from '@/stores/baselineStore'
 import { changeNas, nasSetup } from '@/stores/nasStore'
+import AppText from '../ui/AppText'
 import Button from '../ui/Button'
 import Card from '../ui/Card'
 
@@ -15,14 +16,14 @@ export default function BaselineCard(): ReactNode {
 
   return (
     <Card title={t('baseline.title')}>
-      <Text testID="baseline" className="type-note">
+      <AppText testID="baseline" kind="note">
         {baseline
           ? t('baseline.saved', {
               system: TOPIC_NAMES[baseline.config.system],
               usable: tb(baseline.result.usableTB),
             })
           : t('baseline.hint')}
-      </Text>
+      </AppText>
       <View className="flex-row flex-wrap items-start gap-1.5">
         <Button
           kind="outlined"

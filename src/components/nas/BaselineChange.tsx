@@ -5,8 +5,8 @@ import { differenceFrom } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { useBaselineStore } from '@/stores/baselineStore'
 import { nasSetup } from '@/stores/nasStore'
-import Badge from '../ui/Badge'
 import FigureRow from '../result/FigureRow'
+import Badge from '../ui/Badge'
 
 export default function BaselineChange(): ReactNode {
   const { t, signed, signedTB } = useWords()

@@ -1,8 +1,10 @@
 import { memo, useRef, type ReactNode } from 'react'
-import { Pressable, Text, type View } from 'react-native'
+import { type View } from 'react-native'
 import type { Bay } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import type { OpenPicker } from '@/lib/input/usePicker'
+import AppText from '../ui/AppText'
+import Touchable from '../ui/Touchable'
 
 interface Props extends Bay {
   narrow: boolean
@@ -17,17 +19,18 @@ function BayField({ index, sizeTB, narrow, onOpen }: Props): ReactNode {
   const size = empty ? t('bay.empty') : tb(sizeTB)
 
   return (
-    <Pressable
+    <Touchable
       ref={field}
-      role="button"
       aria-label={t('bay.holding', { number, size })}
       onPress={() => onOpen(index, field)}
       testID={`bay-${index}`}
-      className={`m-[0.6%] min-h-[46px] items-center justify-center rounded-field border px-1 active:opacity-60 ${narrow ? 'min-w-[18.7%]' : 'min-w-[23.7%]'} ${empty ? 'border-dashed border-muted' : 'border-border bg-field'}`}
+      className={`m-[0.6%] min-h-[46px] items-center justify-center rounded-field border px-1 ${narrow ? 'min-w-[18.7%]' : 'min-w-[23.7%]'} ${empty ? 'border-dashed border-muted' : 'border-border bg-field'}`}
     >
-      <Text className="type-tiny">{narrow ? number : t('bay.name', { number })}</Text>
-      <Text className={empty ? 'type-note' : 'type-value text-[14px]'}>{size}</Text>
-    </Pressable>
+      <AppText kind="tiny">{narrow ? number : t('bay.name', { number })}</AppText>
+      <AppText kind={empty ? 'note' : 'value'} className="text-[14px]">
+        {size}
+      </AppText>
+    </Touchable>
   )
 }
 

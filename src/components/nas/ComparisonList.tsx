@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import { View } from 'react-native'
 import { compareSystems } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { usePanes } from '@/lib/layout/usePanes'
 import { changeNas, useNasStore } from '@/stores/nasStore'
+import AppText from '../ui/AppText'
 import ComparisonRow from './ComparisonRow'
 
 interface Props {
@@ -18,9 +19,9 @@ export default function ComparisonList({ onPicked }: Props): ReactNode {
   return (
     <View testID="comparison" className="flex-row flex-wrap gap-y-2">
       <View className="w-full">
-        <Text className="type-note pb-1 wide:w-1/2" style={first}>
+        <AppText kind="note" className="pb-1 wide:w-1/2" style={first}>
           {t('compare.hint')}
-        </Text>
+        </AppText>
       </View>
       {compareSystems(config).map(({ system, result }, rank) => (
         <View

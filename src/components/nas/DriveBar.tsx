@@ -1,9 +1,11 @@
 import { memo, type ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import { View } from 'react-native'
 import { shallow } from 'zustand/shallow'
 import type { Segment } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import RoleFill, { ROLE_FRAMES } from '../result/RoleFill'
+import AppText from '../ui/AppText'
+import Spoken from '../ui/Spoken'
 import ToScale from './ToScale'
 
 interface Props {
@@ -18,29 +20,28 @@ function DriveBar({ number, driveTB, segments, half }: Props): ReactNode {
 
   return (
     <View className={`flex-row gap-1 px-1.5 ${half ? 'w-1/2' : 'w-full pb-1.5'}`}>
-      <Text aria-hidden className="type-strong min-w-[18px] text-[12px]">
+      <AppText aria-hidden kind="strong" className="min-w-[18px] text-[12px]">
         {number}
-      </Text>
+      </AppText>
       <View className="flex-1">
         <ToScale sizeTB={driveTB}>
           {segments.map(({ role, sizeTB }) => (
-            <View
+            <Spoken
               key={role}
-              accessible
               role="img"
               aria-label={t('drive.spoken', { number, size: tb(sizeTB), role: t(`role.${role}`) })}
               className={`overflow-hidden rounded-sm border ${half ? 'h-2.5' : 'h-3'} ${ROLE_FRAMES[role]}`}
               style={{ width: `${(sizeTB / driveTB) * 100}%` }}
             >
               <RoleFill role={role} />
-            </View>
+            </Spoken>
           ))}
         </ToScale>
         <View aria-hidden className="flex-row flex-wrap items-start gap-x-2">
           {segments.map(({ role, sizeTB }) => (
-            <Text key={role} className={half ? 'type-tiny max-w-full' : 'type-caption max-w-full'}>
+            <AppText key={role} kind={half ? 'tiny' : 'caption'} className="max-w-full">
               {t(`drawing.${role}`, { size: tb(sizeTB) })}
-            </Text>
+            </AppText>
           ))}
         </View>
       </View>

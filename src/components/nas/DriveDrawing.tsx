@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { drivesIn, ROLES } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { usePanes } from '@/lib/layout/usePanes'
 import { nasSetup } from '@/stores/nasStore'
+import RoleKey from '../result/RoleKey'
+import AppText from '../ui/AppText'
 import Card from '../ui/Card'
 import DriveBar from './DriveBar'
-import RoleKey from '../result/RoleKey'
 
 const MOST_IN_ONE_COLUMN = 10
 
@@ -26,9 +27,9 @@ export default function DriveDrawing(): ReactNode {
   return (
     <Card testID="nas-drawing">
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <Text role="heading" className="type-section max-w-full grow">
+        <AppText role="heading" kind="section" className="max-w-full grow">
           {t('drawing.title')}
-        </Text>
+        </AppText>
         <View aria-hidden className="max-w-full flex-row flex-wrap items-start gap-x-3 gap-y-1">
           {roles.map((role) => (
             <RoleKey key={role} role={role} />

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
-import { Text } from 'react-native'
 import { findBiggestUpgrade } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { setBaySize, useNasStore } from '@/stores/nasStore'
+import AppText from '../ui/AppText'
 import Button from '../ui/Button'
 import Card from '../ui/Card'
 import Emphasis from '../ui/Emphasis'
@@ -23,9 +23,9 @@ export default function UpgradeCard(): ReactNode {
 
   return (
     <Card title={t('upgrade.title')} testID="upgrade">
-      <Text className="type-body">
+      <AppText kind="body">
         <Emphasis text={text} />
-      </Text>
+      </AppText>
       <Button
         label={t('upgrade.apply')}
         onPress={() => setBaySize(bayIndex, newSizeTB)}

@@ -1,5 +1,5 @@
-import { nasReason, resultSummary } from '@/lib/i18n/phrases'
 import type { Announcement } from '@/lib/a11y/useAnnouncement'
+import { nasReason, resultSummary } from '@/lib/i18n/phrases'
 import { nasSetup } from '@/stores/nasStore'
 
 export const NAS_ANNOUNCEMENT: Announcement = {

@@ -1,6 +1,6 @@
 import { BAY_RANGE, drivesBeyond, SYSTEM_RULES, withBayCount, type Bay } from '@/engine'
-import { askToConfirm } from '@/lib/input/confirm'
 import type { Words } from '@/lib/i18n/words'
+import { askToConfirm } from '@/lib/input/confirm'
 import { changeNas, useNasStore } from '@/stores/nasStore'
 
 /** Sets the bays, after a confirmation that names any drives that no longer fit. */

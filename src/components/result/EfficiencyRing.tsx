@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Svg, { Circle } from 'react-native-svg'
 import { useWords } from '@/lib/i18n/words'
 import { usePalette } from '@/lib/theme/usePalette'
 import Live from '../Live'
+import AppText from '../ui/AppText'
+import Spoken from '../ui/Spoken'
 import Figure, { type ResultSource } from './Figure'
 
 const DIAMETER = 76
@@ -24,8 +26,8 @@ export default function EfficiencyRing({ from, testID }: Props): ReactNode {
   const size = DIAMETER * Math.max(useWindowDimensions().fontScale, 1)
 
   return (
-    <View accessible className="items-center gap-0.5">
-      <Text className="type-caption">{t('result.efficiency')}</Text>
+    <Spoken className="items-center gap-0.5">
+      <AppText kind="caption">{t('result.efficiency')}</AppText>
       <View
         className="items-center justify-center px-2.5 web:aspect-square"
         style={{ minWidth: size, minHeight: size }}
@@ -51,6 +53,6 @@ export default function EfficiencyRing({ from, testID }: Props): ReactNode {
           {({ efficiency }) => percent(efficiency)}
         </Figure>
       </View>
-    </View>
+    </Spoken>
   )
 }

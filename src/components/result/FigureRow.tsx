@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import AppText from '../ui/AppText'
+import Spoken from '../ui/Spoken'
 
 interface Props {
   label: string
@@ -8,9 +9,11 @@ interface Props {
 
 export default function FigureRow({ label, children }: Props): ReactNode {
   return (
-    <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
-      <Text className="type-note max-w-full">{label}</Text>
+    <Spoken className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <AppText kind="note" className="max-w-full">
+        {label}
+      </AppText>
       {children}
-    </View>
+    </Spoken>
   )
 }

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { useWords } from '@/lib/i18n/words'
 import { usePanes } from '@/lib/layout/usePanes'
+import AppText from '../ui/AppText'
+import Spoken from '../ui/Spoken'
 import EfficiencyRing from './EfficiencyRing'
 import Figure, { type ResultSource } from './Figure'
 
@@ -18,14 +20,14 @@ export default function Headline({ from, tab }: Props): ReactNode {
   // A long figure steps down a size, so that all three stay on one line.
   const mostDigits = usePanes().resultsWidth >= ROOMY_WIDTH ? 3 : 2
   const long = useStore(from, ({ result }) => String(result.usableTB).length > mostDigits)
-  const unit = <Text className="type-figure">{` ${t('unit.tb')}`}</Text>
+  const unit = <AppText kind="figure">{` ${t('unit.tb')}`}</AppText>
 
   return (
     <View className="flex-row flex-wrap justify-between gap-2">
       <View className="max-w-full grow justify-between">
         <View className="flex-row flex-wrap items-start gap-x-3">
-          <View accessible className="max-w-full grow">
-            <Text className="type-caption">{t('result.usable')}</Text>
+          <Spoken className="max-w-full grow">
+            <AppText kind="caption">{t('result.usable')}</AppText>
             <Figure
               from={from}
               className={long ? 'type-hero py-[7px] text-[28px]' : 'type-hero'}
@@ -38,9 +40,9 @@ export default function Headline({ from, tab }: Props): ReactNode {
                 </>
               )}
             </Figure>
-          </View>
-          <View accessible className="max-w-full grow">
-            <Text className="type-caption">{t('result.raw')}</Text>
+          </Spoken>
+          <Spoken className="max-w-full grow">
+            <AppText kind="caption">{t('result.raw')}</AppText>
             <Figure
               from={from}
               className={long ? 'type-section pt-[18px]' : 'type-figure pt-[19px]'}
@@ -48,7 +50,7 @@ export default function Headline({ from, tab }: Props): ReactNode {
             >
               {({ rawTB }) => tb(rawTB)}
             </Figure>
-          </View>
+          </Spoken>
         </View>
         <Figure from={from} className="type-note" testID={`${tab}-tib`}>
           {({ reportedTiB }) => t('result.reported', { size: tib(reportedTiB) })}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
-import { Text } from 'react-native'
 import { useStore } from 'zustand'
 import { resultSummary } from '@/lib/i18n/phrases'
 import { NO_FIGURE, useWords } from '@/lib/i18n/words'
 import { classicSetup } from '@/stores/classicStore'
+import AppText from '../ui/AppText'
 import Emphasis from '../ui/Emphasis'
 
 /** Keeps usable, raw and efficiency in view when the inputs are too tall to dock. */
@@ -12,13 +12,14 @@ export default function PinnedResult(): ReactNode {
   const { result } = useStore(classicSetup)
 
   return (
-    <Text
+    <AppText
       role="img"
       aria-label={result.valid ? resultSummary(words, result) : words.t('result.none')}
       testID="classic-pinned"
-      className="type-caption text-center"
+      kind="caption"
+      className="text-center"
     >
       {result.valid ? <Emphasis text={resultSummary(words, result, 'pinned')} /> : NO_FIGURE}
-    </Text>
+    </AppText>
   )
 }

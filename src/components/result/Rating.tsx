@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import { View } from 'react-native'
 import { countsIn, TOP_RATING } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
+import AppText from '../ui/AppText'
+import Spoken from '../ui/Spoken'
 
 const STEPS = countsIn({ min: 1, max: TOP_RATING })
 
@@ -13,15 +15,14 @@ interface Props {
 export default function Rating({ label, rating }: Props): ReactNode {
   const { t } = useWords()
   return (
-    <View
-      accessible
+    <Spoken
       role="img"
       aria-label={t('rating.spoken', { label, rating, top: TOP_RATING })}
       className="min-w-[50%] max-w-full gap-1.5"
     >
-      <Text className="type-note">
-        {label} <Text className="type-strong">{`${rating}/${TOP_RATING}`}</Text>
-      </Text>
+      <AppText kind="note">
+        {label} <AppText kind="strong">{`${rating}/${TOP_RATING}`}</AppText>
+      </AppText>
       <View className="flex-row gap-[3px]">
         {STEPS.map((step) => (
           <View
@@ -30,6 +31,6 @@ export default function Rating({ label, rating }: Props): ReactNode {
           />
         ))}
       </View>
-    </View>
+    </Spoken>
   )
 }

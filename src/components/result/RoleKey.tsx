@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import { View } from 'react-native'
 import type { Role } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
+import AppText from '../ui/AppText'
 import RoleFill, { ROLE_FRAMES } from './RoleFill'
 
 interface Props {
@@ -15,7 +16,9 @@ export default function RoleKey({ role }: Props): ReactNode {
       <View className={`h-3 w-5 overflow-hidden rounded-sm border ${ROLE_FRAMES[role]}`}>
         <RoleFill role={role} />
       </View>
-      <Text className="type-caption shrink">{t(`role.${role}`)}</Text>
+      <AppText kind="caption" className="shrink">
+        {t(`role.${role}`)}
+      </AppText>
     </View>
   )
 }

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { WIDEST_ADVISED_RAIDZ } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import type { ResultSource } from './Figure'
 import Notice from '../ui/Notice'
+import type { ResultSource } from './Figure'
 
 interface Props {
   from: ResultSource

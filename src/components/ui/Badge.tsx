@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { Text } from 'react-native'
+import AppText from './AppText'
 
 const TONES = {
   good: 'bg-good-tint text-good',
@@ -15,11 +15,12 @@ interface Props {
 
 export default function Badge({ text, tone, testID }: Props): ReactNode {
   return (
-    <Text
+    <AppText
       testID={testID}
-      className={`type-strong max-w-full overflow-hidden rounded-md px-2.5 py-1 ${TONES[tone]}`}
+      kind="strong"
+      className={`max-w-full overflow-hidden rounded-md px-2.5 py-1 ${TONES[tone]}`}
     >
       {text}
-    </Text>
+    </AppText>
   )
 }

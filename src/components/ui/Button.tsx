@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
-import { Pressable, Text } from 'react-native'
+import AppText from './AppText'
+import Touchable from './Touchable'
 
 const KINDS = {
   filled: { box: 'border-accent bg-accent', text: 'text-on-accent' },
@@ -18,12 +19,13 @@ export default function Button({ label, kind = 'filled', ...pressable }: Props):
   const { box, text } = KINDS[kind]
   const dimmed = pressable.disabled ? 'opacity-40' : ''
   return (
-    <Pressable
+    <Touchable
       {...pressable}
-      role="button"
-      className={`min-h-touch max-w-full justify-center rounded-field border px-3 py-1.5 active:opacity-60 ${box} ${dimmed}`}
+      className={`min-h-touch max-w-full justify-center rounded-field border px-3 py-1.5 ${box} ${dimmed}`}
     >
-      <Text className={`type-value text-center text-[14px] ${text}`}>{label}</Text>
-    </Pressable>
+      <AppText kind="value" className={`text-center text-[14px] ${text}`}>
+        {label}
+      </AppText>
+    </Touchable>
   )
 }

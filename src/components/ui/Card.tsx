@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import { View } from 'react-native'
+import AppText from './AppText'
 
 const TONES = {
   plain: 'border-border bg-card',
@@ -18,9 +19,9 @@ export default function Card({ title, tone = 'plain', testID, children }: Props)
   return (
     <View testID={testID} className={`gap-2 rounded-card border p-3.5 ${TONES[tone]}`}>
       {title !== undefined && (
-        <Text role="heading" className="type-section">
+        <AppText role="heading" kind="section">
           {title}
-        </Text>
+        </AppText>
       )}
       {children}
     </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { Text } from 'react-native'
+import AppText from './AppText'
 
 interface Props {
   /** A whole translated sentence, with <b></b> around the one part that stands out. */
@@ -11,7 +11,7 @@ export default function Emphasis({ text }: Props): ReactNode {
   return (
     <>
       {before}
-      <Text className="type-value">{strong}</Text>
+      <AppText kind="value">{strong}</AppText>
       {after}
     </>
   )

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
-import { Pressable } from 'react-native'
 import Icon, { type IconName } from './Icon'
+import Touchable from './Touchable'
 
 interface Props {
   icon: IconName
@@ -11,14 +11,13 @@ interface Props {
 
 export default function IconButton({ icon, label, onPress, testID }: Props): ReactNode {
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={label}
       onPress={onPress}
       testID={testID}
-      className="size-touch items-center justify-center active:opacity-60"
+      className="size-touch items-center justify-center"
     >
       <Icon name={icon} color="accent" size={24} />
-    </Pressable>
+    </Touchable>
   )
 }

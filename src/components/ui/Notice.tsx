@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import { View } from 'react-native'
+import AppText from './AppText'
 import Card from './Card'
 import Icon from './Icon'
 
@@ -19,11 +20,11 @@ export default function Notice({ tone, title, body, testID, children }: Props): 
       <View className="gap-0.5">
         <View className="flex-row items-center gap-1.5">
           {tone === 'caution' && <Icon name="warning" color="caution" size={18} />}
-          <Text role="heading" className={`type-value shrink ${TITLE_COLORS[tone]}`}>
+          <AppText role="heading" kind="value" className={`shrink ${TITLE_COLORS[tone]}`}>
             {title}
-          </Text>
+          </AppText>
         </View>
-        <Text className="type-note">{body}</Text>
+        <AppText kind="note">{body}</AppText>
       </View>
       {children}
     </Card>

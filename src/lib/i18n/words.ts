@@ -3,7 +3,7 @@ import 'intl-pluralrules'
 import { createInstance, type ParseKeys, type TFunction, type TOptions } from 'i18next'
 import { createContext, use } from 'react'
 import { CATALOGUES, type Catalogue } from '@/locales'
-import type { Locale } from './languages'
+import type { Language, Locale } from './languages'
 import { numberFormats, type NumberFormats } from './numbers'
 
 declare module 'i18next' {
@@ -14,6 +14,7 @@ declare module 'i18next' {
 
 /** Everything that turns a code or a number into text, in one language. */
 export interface Words extends NumberFormats {
+  language: Language
   t: TFunction
 }
 
@@ -33,7 +34,7 @@ export function wordsFor({ language, numberLocale }: Locale): Words {
     interpolation: { escapeValue: false },
   })
   const t = rememberingPlainText(i18next.t)
-  return { t, ...numberFormats(numberLocale, t('unit', { returnObjects: true })) }
+  return { language, t, ...numberFormats(numberLocale, t('unit', { returnObjects: true })) }
 }
 
 /** Each drive asks for the same few fixed words, and a look-up in i18next is slow. */

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import { View } from 'react-native'
+import AppText from '../AppText'
 
 interface Props {
   label: string
@@ -11,9 +12,9 @@ interface Props {
 export default function Field({ label, fullRow, children }: Props): ReactNode {
   return (
     <View className={`max-w-full grow gap-1 px-1 pb-1.5 ${fullRow ? 'min-w-full' : 'min-w-[50%]'}`}>
-      <Text aria-hidden className="type-caption">
+      <AppText aria-hidden kind="caption">
         {label}
-      </Text>
+      </AppText>
       {children}
     </View>
   )

@@ -1,8 +1,10 @@
 import { useRef, type ReactNode } from 'react'
-import { Pressable, Text, type View } from 'react-native'
+import { type View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
 import type { Opener } from '@/lib/input/usePicker'
+import AppText from '../AppText'
 import Icon from '../Icon'
+import Touchable from '../Touchable'
 import Field from './Field'
 
 interface Props {
@@ -18,17 +20,18 @@ export default function SelectField({ label, value, fullRow, onOpen, testID }: P
   const field = useRef<View>(null)
   return (
     <Field label={label} fullRow={fullRow}>
-      <Pressable
+      <Touchable
         ref={field}
-        role="button"
         aria-label={t('field.spoken', { label, value })}
         onPress={() => onOpen(field)}
         testID={testID}
-        className="min-h-[46px] flex-row items-center justify-between gap-1 rounded-field border border-border bg-field pl-3 pr-2 active:opacity-60"
+        className="min-h-[46px] flex-row items-center justify-between gap-1 rounded-field border border-border bg-field pl-3 pr-2"
       >
-        <Text className="type-value shrink">{value}</Text>
+        <AppText kind="value" className="shrink">
+          {value}
+        </AppText>
         <Icon name="down" color="secondary" />
-      </Pressable>
+      </Touchable>
     </Field>
   )
 }

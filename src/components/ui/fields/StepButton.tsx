@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react'
-import { Pressable } from 'react-native'
 import Icon from '../Icon'
+import Touchable from '../Touchable'
 
 const HOLD_MS = 350
 const REPEAT_MS = 110
@@ -28,8 +28,7 @@ export default function StepButton(props: Props): ReactNode {
   }, [held])
 
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={label}
       disabled={disabled}
       onPress={onStep}
@@ -40,9 +39,9 @@ export default function StepButton(props: Props): ReactNode {
       }}
       onPressOut={() => setHeld(false)}
       testID={testID}
-      className={`min-h-touch w-touch items-center justify-center active:opacity-40 ${disabled ? 'opacity-30' : ''}`}
+      className={`min-h-touch w-touch items-center justify-center ${disabled ? 'opacity-30' : ''}`}
     >
       <Icon name={icon} color={disabled ? 'muted' : 'accent'} />
-    </Pressable>
+    </Touchable>
   )
 }

@@ -1,8 +1,11 @@
 import { useRef, type ReactNode } from 'react'
-import { Platform, Pressable, Text, View, type ViewProps } from 'react-native'
+import { Platform, View, type ViewProps } from 'react-native'
 import type { Range } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import type { Opener } from '@/lib/input/usePicker'
+import AppText from '../AppText'
+import Spoken from '../Spoken'
+import Touchable from '../Touchable'
 import Field from './Field'
 import StepButton from './StepButton'
 
@@ -33,7 +36,6 @@ export default function Stepper(props: Props): ReactNode {
   const wholeControl: ViewProps = IS_WEB
     ? { role: 'group' }
     : {
-        accessible: true,
         accessibilityRole: 'adjustable',
         accessibilityValue: { text: String(value) },
         accessibilityActions: [
@@ -46,11 +48,11 @@ export default function Stepper(props: Props): ReactNode {
         onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
           actionName === 'activate' ? open() : onStep(actionName === 'increment' ? 1 : -1),
       }
-  const valueText = <Text className="type-value">{value}</Text>
+  const valueText = <AppText kind="value">{value}</AppText>
 
   return (
     <Field label={label}>
-      <View
+      <Spoken
         ref={IS_WEB ? undefined : opener}
         aria-label={label}
         {...wholeControl}
@@ -65,16 +67,15 @@ export default function Stepper(props: Props): ReactNode {
           testID={`${testID}-down`}
         />
         {onOpen ? (
-          <Pressable
+          <Touchable
             ref={IS_WEB ? opener : undefined}
-            role="button"
             aria-label={t('field.spoken', { label, value })}
             onPress={open}
             testID={testID}
-            className={`${VALUE_BOX} border-x border-border active:opacity-60`}
+            className={`${VALUE_BOX} border-x border-border`}
           >
             {valueText}
-          </Pressable>
+          </Touchable>
         ) : (
           <View testID={testID} className={VALUE_BOX}>
             {valueText}
@@ -88,7 +89,7 @@ export default function Stepper(props: Props): ReactNode {
           onStep={() => onStep(1)}
           testID={`${testID}-up`}
         />
-      </View>
+      </Spoken>
     </Field>
   )
 }

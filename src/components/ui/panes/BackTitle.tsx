@@ -1,8 +1,10 @@
 import { useEffect, useRef, type ReactNode } from 'react'
-import { Text, View } from 'react-native'
-import { useWords } from '@/lib/i18n/words'
+import { View } from 'react-native'
 import { moveFocusTo } from '@/lib/a11y/screenReader'
+import { useWords } from '@/lib/i18n/words'
+import AppText from '../AppText'
 import IconButton from '../IconButton'
+import Spoken from '../Spoken'
 
 interface Props {
   title: string
@@ -17,9 +19,9 @@ export default function BackTitle({ title, onBack }: Props): ReactNode {
   return (
     <View className="-ml-2.5 mb-1 mt-2 flex-row items-center gap-1">
       <IconButton icon="back" label={t('action.back')} onPress={onBack} testID="back" />
-      <View ref={heading} accessible role="heading" tabIndex={-1} className="shrink outline-none">
-        <Text className="type-figure">{title}</Text>
-      </View>
+      <Spoken ref={heading} role="heading" tabIndex={-1} className="shrink outline-none">
+        <AppText kind="figure">{title}</AppText>
+      </Spoken>
     </View>
   )
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import { View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
-import { TOPIC_NAMES, type Topic } from '@/lib/topics/names'
 import type { Tab } from '@/lib/layout/routes'
+import { TOPIC_NAMES, type Topic } from '@/lib/topics/names'
+import AppText from '../AppText'
 import IconButton from '../IconButton'
 
 interface Props {
@@ -16,10 +17,9 @@ export default function TabTitle({ tab, topic, onInfo }: Props): ReactNode {
   const { t } = useWords()
   return (
     <View className="-mb-1 -mr-2 mt-2 min-h-touch flex-row items-center justify-between wide:mr-0">
-      {/* Already large: at full scale a one-word title would break in two. */}
-      <Text role="heading" maxFontSizeMultiplier={1.6} className="type-title shrink">
+      <AppText role="heading" kind="title" className="shrink">
         {t(`tab.${tab}`)}
-      </Text>
+      </AppText>
       {topic && (
         <IconButton
           icon="info"

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react'
-import { Text, TextInput, View } from 'react-native'
+import { TextInput, View } from 'react-native'
 import { SIZE_RANGE_TB } from '@/engine'
+import { announce } from '@/lib/a11y/screenReader'
 import { useWords } from '@/lib/i18n/words'
 import { readSize, type SizeProblem } from '@/lib/input/readSize'
-import { announce } from '@/lib/a11y/screenReader'
 import { usePalette } from '@/lib/theme/usePalette'
+import AppText from '../AppText'
 import Button from '../Button'
 
 interface Props {
@@ -14,7 +15,7 @@ interface Props {
 }
 
 export default function CustomSize({ initialTB, onPick }: Props): ReactNode {
-  const { t, number, tb } = useWords()
+  const { language, t, number, tb } = useWords()
   const palette = usePalette()
   const [text, setText] = useState(initialTB === null ? '' : number(initialTB))
   const [problem, setProblem] = useState<SizeProblem | null>(null)
@@ -36,12 +37,13 @@ export default function CustomSize({ initialTB, onPick }: Props): ReactNode {
 
   return (
     <View className="gap-1 pt-3">
-      <Text aria-hidden className="type-caption">
+      <AppText aria-hidden kind="caption">
         {t('size.custom')}
-      </Text>
+      </AppText>
       <View className="flex-row gap-1.5">
         <TextInput
           aria-label={t('size.custom')}
+          accessibilityLanguage={language}
           value={text}
           onChangeText={(typed) => {
             setText(typed)
@@ -60,9 +62,9 @@ export default function CustomSize({ initialTB, onPick }: Props): ReactNode {
         <Button label={t('size.apply')} onPress={submit} testID="custom-size-apply" />
       </View>
       {problem && (
-        <Text testID="custom-size-error" className="type-note text-error">
+        <AppText testID="custom-size-error" kind="note" className="text-error">
           {explain(problem)}
-        </Text>
+        </AppText>
       )}
     </View>
   )

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react'
-import { Pressable, Text, View } from 'react-native'
+import { View } from 'react-native'
+import AppText from '../AppText'
+import Touchable from '../Touchable'
 
 interface Props<Value> {
   values: Value[]
@@ -15,18 +17,18 @@ export default function OptionChips<Value extends number | null>(props: Props<Va
   return (
     <View role="radiogroup" className="flex-row flex-wrap">
       {values.map((value) => (
-        <Pressable
+        <Touchable
           key={value}
           role="radio"
           aria-checked={value === chosen}
           onPress={() => onPick(value)}
           testID={`option-${value ?? 'empty'}`}
-          className={`m-[0.6%] min-h-[46px] items-center justify-center rounded-field border px-1 active:opacity-60 ${chipWidth} ${value === chosen ? 'border-accent bg-accent' : 'border-border bg-field'}`}
+          className={`m-[0.6%] min-h-[46px] items-center justify-center rounded-field border px-1 ${chipWidth} ${value === chosen ? 'border-accent bg-accent' : 'border-border bg-field'}`}
         >
-          <Text className={value === chosen ? 'type-value text-on-accent' : 'type-value'}>
+          <AppText kind="value" className={value === chosen ? 'text-on-accent' : ''}>
             {labelOf(value)}
-          </Text>
-        </Pressable>
+          </AppText>
+        </Touchable>
       ))}
     </View>
   )

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react'
-import { Pressable, Text, View } from 'react-native'
+import { View } from 'react-native'
 import { NO_FIGURE } from '@/lib/i18n/words'
+import AppText from '../AppText'
 import Icon from '../Icon'
+import Touchable from '../Touchable'
 
 interface Props {
   name: string
@@ -17,25 +19,27 @@ interface Props {
 
 export default function OptionRow(props: Props): ReactNode {
   const { name, detail, figure, chosen, framed, onPress, testID } = props
-  const strong = `type-value ${chosen ? 'text-accent' : figure === null ? 'text-muted' : ''}`
+  const strong = chosen ? 'text-accent' : figure === null ? 'text-muted' : ''
   return (
-    <Pressable
+    <Touchable
       role="radio"
       aria-checked={chosen}
       onPress={onPress}
       testID={testID}
-      className={`min-h-[46px] flex-row flex-wrap content-center items-center justify-end gap-x-2 border-border active:opacity-60 ${framed ? 'grow rounded-card border bg-card px-3.5 py-2.5' : 'border-t py-1'}`}
+      className={`min-h-[46px] flex-row flex-wrap content-center items-center justify-end gap-x-2 border-border ${framed ? 'grow rounded-card border bg-card px-3.5 py-2.5' : 'border-t py-1'}`}
     >
       <View className="min-w-[55%] flex-1">
-        <Text className={strong}>{name}</Text>
-        {detail && <Text className="type-caption">{detail}</Text>}
+        <AppText kind="value" className={strong}>
+          {name}
+        </AppText>
+        {detail && <AppText kind="caption">{detail}</AppText>}
       </View>
       {chosen && <Icon name="tick" color="accent" />}
       {figure !== undefined && (
-        <Text aria-hidden={figure === null} className={`${strong} max-w-full`}>
+        <AppText aria-hidden={figure === null} kind="value" className={`${strong} max-w-full`}>
           {figure ?? NO_FIGURE}
-        </Text>
+        </AppText>
       )}
-    </Pressable>
+    </Touchable>
   )
 }

@@ -1,20 +1,14 @@
 import { useRef, type ReactNode } from 'react'
-import {
-  Animated,
-  Keyboard,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  Text,
-  View,
-} from 'react-native'
+import { Animated, Keyboard, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useWords } from '@/lib/i18n/words'
 import { moveFocusTo } from '@/lib/a11y/screenReader'
 import { useMotion } from '@/lib/a11y/useMotion'
+import { useWords } from '@/lib/i18n/words'
 import { usePanes } from '@/lib/layout/usePanes'
+import AppText from '../AppText'
 import IconButton from '../IconButton'
+import Spoken from '../Spoken'
+import Touchable from '../Touchable'
 import SwipeArea from './SwipeArea'
 import { useSheetOffset } from './useSheetOffset'
 
@@ -47,7 +41,7 @@ export default function Sheet({ title, subtitle, footer, onClose, children }: Pr
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, justifyContent: 'flex-end' }}>
-        <Pressable
+        <Touchable
           aria-hidden
           accessible={false}
           tabIndex={-1}
@@ -67,16 +61,21 @@ export default function Sheet({ title, subtitle, footer, onClose, children }: Pr
               <SwipeArea onMove={onMove} onRelease={onRelease}>
                 <View className="mt-2 h-1 w-9 self-center rounded-full bg-muted" />
                 <View className="-mr-2.5 flex-row items-center">
-                  <View
+                  <Spoken
                     ref={heading}
-                    accessible
                     role="heading"
                     tabIndex={-1}
                     className="flex-1 flex-row flex-wrap items-center gap-x-3 outline-none"
                   >
-                    <Text className="type-section max-w-full">{title}</Text>
-                    {subtitle && <Text className="type-note max-w-full">{subtitle}</Text>}
-                  </View>
+                    <AppText kind="section" className="max-w-full">
+                      {title}
+                    </AppText>
+                    {subtitle && (
+                      <AppText kind="note" className="max-w-full">
+                        {subtitle}
+                      </AppText>
+                    )}
+                  </Spoken>
                   <IconButton
                     icon="cross"
                     label={t('action.close')}
