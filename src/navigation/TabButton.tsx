@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react'
-import { Platform, View } from 'react-native'
+import { View } from 'react-native'
 import AppText from '@/components/ui/AppText'
 import Icon, { type IconName } from '@/components/ui/Icon'
 import Touchable from '@/components/ui/Touchable'
+import { TAB_ROLE } from '@/lib/a11y/states'
 import { useWords } from '@/lib/i18n/words'
 import type { Tab } from '@/lib/layout/routes'
 
 const ICONS: Record<Tab, IconName> = { classic: 'array', nas: 'enclosure', learn: 'book' }
-
-// VoiceOver gives the tab role no voice.
-const ROLE = Platform.OS === 'ios' ? 'button' : 'tab'
 
 interface Props {
   tab: Tab
@@ -21,7 +19,7 @@ export default function TabButton({ tab, active, onPick }: Props): ReactNode {
   const { t } = useWords()
   return (
     <Touchable
-      role={ROLE}
+      role={TAB_ROLE}
       aria-selected={active}
       onPress={() => onPick(tab)}
       testID={`tab-${tab}`}

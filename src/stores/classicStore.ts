@@ -5,8 +5,10 @@ import {
   DRIVE_RANGE,
   geometryOf,
   groupCountRange,
+  withLevel,
   workingOf,
   type ClassicConfig,
+  type Level,
 } from '@/engine'
 import { change } from './change'
 import { derive } from './derive'
@@ -30,6 +32,10 @@ export const rebuildRisk = derive(classicSetup, ({ result }) =>
 
 export function changeClassic(changes: Partial<ClassicConfig>): void {
   change(useClassicStore, changes)
+}
+
+export function pickLevel(level: Level): void {
+  changeClassic(withLevel(useClassicStore.getState(), level))
 }
 
 export function switchToSaferLevel(): void {

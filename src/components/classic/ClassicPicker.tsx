@@ -1,16 +1,19 @@
-import type { ReactNode } from 'react'
-import { countsIn, DRIVE_RANGE } from '@/engine'
-import { useWords } from '@/lib/i18n/words'
-import { changeClassic, useClassicStore } from '@/stores/classicStore'
-import OptionChips from '../ui/sheet/OptionChips'
-import Sheet from '../ui/sheet/Sheet'
-import SizePicker from '../ui/sheet/SizePicker'
-import GroupsPicker from './GroupsPicker'
-import LevelPicker from './LevelPicker'
+import { useState, type ComponentType, type ReactNode } from 'react'
+import { useClassicStore } from '@/stores/classicStore'
+import DriveSizePicker from './pickers/DriveSizePicker'
+import DrivesPicker from './pickers/DrivesPicker'
+import GroupsPicker from './pickers/GroupsPicker'
+import LevelPicker from './pickers/LevelPicker'
+import type { PickerProps } from './pickers/props'
 
-export type ClassicPickerName = 'level' | 'size' | 'drives' | 'groups'
+const PICKERS = {
+  level: LevelPicker,
+  size: DriveSizePicker,
+  drives: DrivesPicker,
+  groups: GroupsPicker,
+} satisfies Record<string, ComponentType<PickerProps>>
 
-const DRIVE_COUNTS = countsIn(DRIVE_RANGE)
+export type ClassicPickerName = keyof typeof PICKERS
 
 interface Props {
   name: ClassicPickerName
@@ -18,37 +21,8 @@ interface Props {
 }
 
 export default function ClassicPicker({ name, onClose }: Props): ReactNode {
-  const { t } = useWords()
-  const config = useClassicStore()
-
-  switch (name) {
-    case 'level':
-      return <LevelPicker config={config} onClose={onClose} />
-    case 'groups':
-      return <GroupsPicker config={config} onClose={onClose} />
-    case 'size':
-      return (
-        <SizePicker
-          title={t('field.size')}
-          sizeTB={config.driveSizeTB}
-          onPick={(driveSizeTB) => changeClassic({ driveSizeTB })}
-          onClose={onClose}
-        />
-      )
-    case 'drives':
-      return (
-        <Sheet title={t('field.drives')} onClose={onClose}>
-          <OptionChips
-            values={DRIVE_COUNTS}
-            chosen={config.driveCount}
-            labelOf={String}
-            chipWidth="min-w-[15.4%]"
-            onPick={(driveCount) => {
-              changeClassic({ driveCount })
-              onClose()
-            }}
-          />
-        </Sheet>
-      )
-  }
+  // As it was on opening, so that the options do not change while the sheet slides out.
+  const [config] = useState(useClassicStore.getState)
+  const Picker = PICKERS[name]
+  return <Picker config={config} onClose={onClose} />
 }

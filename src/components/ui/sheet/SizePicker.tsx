@@ -2,10 +2,7 @@ import type { ReactNode } from 'react'
 import { PRESET_SIZES_TB } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import CustomSize from './CustomSize'
-import OptionChips from './OptionChips'
-import Sheet from './Sheet'
-
-const PRESETS_AND_EMPTY = [...PRESET_SIZES_TB, null]
+import Select from './Select'
 
 interface Props {
   title: string
@@ -18,27 +15,19 @@ interface Props {
 
 export default function SizePicker({ title, sizeTB, onPick, onEmpty, onClose }: Props): ReactNode {
   const { t, tb } = useWords()
-  const customTB = PRESETS_AND_EMPTY.includes(sizeTB) ? null : sizeTB
-
-  const pick = (picked: number | null): void => {
-    if (picked === null) onEmpty?.()
-    else onPick(picked)
-    onClose()
-  }
+  const sizes = PRESET_SIZES_TB.map((value) => ({ value, name: tb(value) }))
+  const empty = { value: null, name: t('bay.empty'), testID: 'option-empty' }
+  const customTB = sizes.some(({ value }) => value === sizeTB) ? null : sizeTB
 
   return (
-    <Sheet
+    <Select<number | null>
       title={title}
-      footer={<CustomSize initialTB={customTB} onPick={pick} />}
+      options={onEmpty ? [...sizes, empty] : sizes}
+      chosen={sizeTB}
+      columns={4}
+      footer={(pick) => <CustomSize initialTB={customTB} onPick={pick} />}
+      onPick={(picked) => (picked === null ? onEmpty?.() : onPick(picked))}
       onClose={onClose}
-    >
-      <OptionChips
-        values={onEmpty ? PRESETS_AND_EMPTY : PRESET_SIZES_TB}
-        chosen={sizeTB}
-        labelOf={(value) => (value === null ? t('bay.empty') : tb(value))}
-        chipWidth="min-w-[23.7%]"
-        onPick={pick}
-      />
-    </Sheet>
+    />
   )
 }

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react'
+import { calculateClassic, validGroupCounts } from '@/engine'
+import { failuresTolerated } from '@/lib/i18n/phrases'
+import { useWords } from '@/lib/i18n/words'
+import { TOPIC_NAMES } from '@/lib/topics/names'
+import { changeClassic } from '@/stores/classicStore'
+import AppText from '../../ui/AppText'
+import Select from '../../ui/sheet/Select'
+import type { PickerProps } from './props'
+
+export default function GroupsPicker({ config, onClose }: PickerProps): ReactNode {
+  const words = useWords()
+  const { t, tb } = words
+  const { level, driveCount } = config
+  const options = validGroupCounts(level, driveCount).map((groupCount) => {
+    const result = calculateClassic({ ...config, groupCount })
+    return {
+      value: groupCount,
+      name: `${groupCount} × ${driveCount / groupCount}`,
+      detail: failuresTolerated(words, result),
+      figure: tb(result.usableTB),
+    }
+  })
+
+  return (
+    <Select
+      title={t('field.groups')}
+      subtitle={t('picker.splitKey')}
+      header={
+        options.length === 0 && (
+          <AppText testID="no-split" kind="body" className="pb-4">
+            {t('picker.noSplit', { level: TOPIC_NAMES[level], count: driveCount })}
+          </AppText>
+        )
+      }
+      options={options}
+      chosen={config.groupCount}
+      onPick={(groupCount) => changeClassic({ groupCount })}
+      onClose={onClose}
+    />
+  )
+}

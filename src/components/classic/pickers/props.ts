@@ -1,0 +1,6 @@
+import type { ClassicConfig } from '@/engine'
+
+export interface PickerProps {
+  config: ClassicConfig
+  onClose: () => void
+}

@@ -1,0 +1,22 @@
+import type { LayoutChangeEvent } from 'react-native'
+
+/** What a choice shows. */
+export interface Choice {
+  name: string
+  detail?: string
+  /** Null marks a choice that has no figure because it cannot run. */
+  figure?: string | null
+}
+
+export interface Option<Value> extends Choice {
+  value: Value
+  /** In place of `option-<value>`. */
+  testID?: string
+}
+
+export interface OptionProps extends Choice {
+  chosen: boolean
+  onPress: () => void
+  onLayout?: (event: LayoutChangeEvent) => void
+  testID: string
+}
