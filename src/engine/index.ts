@@ -4,7 +4,12 @@ export { toGB, toTB } from './units'
 export { WIDEST_ADVISED_RAIDZ, ZFS_RESERVE_DIVISOR } from './zfs'
 
 export { calculateClassic } from './classic/calculate'
-export { assessFailures, survivalOdds, type FailureOutcome } from './classic/failures'
+export {
+  assessFailures,
+  keepsOtherDrives,
+  survivalOdds,
+  type FailureOutcome,
+} from './classic/failures'
 export { geometryOf, groupCountRange, validGroupCounts, withLevel } from './classic/geometry'
 export { LEVEL_RATINGS, LEVEL_RULES, TOP_RATING } from './classic/levels'
 export { workingOf } from './classic/working'
@@ -19,5 +24,5 @@ export {
 } from './nas/bays'
 export { calculateNas } from './nas/calculate'
 export { compareSystems, differenceFrom, type Comparison } from './nas/compare'
-export { SYSTEM_RULES } from './nas/systems'
+export { parityOf, SYSTEM_RULES } from './nas/systems'
 export { findBiggestUpgrade } from './nas/upgrade'

@@ -1,5 +1,15 @@
 import { create } from 'zustand'
-import { baysOf, calculateNas, clamp, withBaySize, type NasConfig, type Range } from '@/engine'
+import {
+  BAY_RANGE,
+  baysOf,
+  calculateNas,
+  drivesBeyond,
+  parityOf,
+  SYSTEM_RULES,
+  withBayCount,
+  withBaySize,
+} from '@/engine'
+import type { Bay, Drive, NasConfig } from '@/engine'
 import { change } from './change'
 import { derive } from './derive'
 
@@ -14,10 +24,6 @@ export const nasSetup = derive(useNasStore, (config) => ({
   result: calculateNas(config),
 }))
 
-export const largestDriveTB = derive(useNasStore, ({ bays }) =>
-  Math.max(...bays.map((bay) => bay.sizeTB ?? 0)),
-)
-
 export function changeNas(changes: Partial<NasConfig>): void {
   change(useNasStore, changes)
 }
@@ -28,6 +34,25 @@ export function setBaySize(index: number, sizeTB: number | null): void {
 }
 
 /** Steps from the count that is shown, which the system may have held below the stored one. */
-export function stepParity(by: number, range: Range): void {
-  changeNas({ parityCount: clamp(clamp(useNasStore.getState().parityCount, range) + by, range) })
+export function stepParity(by: number): void {
+  const config = useNasStore.getState()
+  changeNas({ parityCount: parityOf({ ...config, parityCount: parityOf(config) + by }) })
+}
+
+export type ConfirmRemoval = (drives: Drive[], onAccept: () => void) => void
+
+/** Drives that no longer fit go only after a confirmation. */
+export function changeBays(bays: Bay[], confirm: ConfirmRemoval): void {
+  const dropped = drivesBeyond(useNasStore.getState().bays, bays.length)
+  const apply = (): void => changeNas({ bays })
+  if (dropped.length === 0) apply()
+  else confirm(dropped, apply)
+}
+
+/** A count above the system's limit, such as 20 bays on a Synology, comes down a step at a time. */
+export function stepBays(by: number, confirm: ConfirmRemoval): void {
+  const { system, bays } = useNasStore.getState()
+  const count = bays.length + by
+  const allowed = by > 0 ? count <= SYSTEM_RULES[system].maxBays : count >= BAY_RANGE.min
+  if (allowed) changeBays(withBayCount(bays, count), confirm)
 }

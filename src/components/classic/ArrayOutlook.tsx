@@ -11,13 +11,13 @@ import AppText from '../ui/AppText'
 export default function ArrayOutlook(): ReactNode {
   const words = useWords()
   const outcome = useStore(failureOutcome)
-  const level = useClassicStore((config) => config.level)
-  const { redundancy, tolerance } = LEVEL_RULES[level]
+  const config = useClassicStore()
+  const { redundancy, tolerance } = LEVEL_RULES[config.level]
   if (!outcome && (redundancy === 'mirror' || tolerance === 0)) return null
 
   return (
     <AppText testID="array-outlook" kind="caption">
-      {outcome ? arrayOutlook(words, level, outcome) : words.t('strip.spreadParity')}
+      {outcome ? arrayOutlook(words, config, outcome) : words.t('strip.spreadParity')}
     </AppText>
   )
 }

@@ -8,7 +8,7 @@ export const CLASSIC_ANNOUNCEMENT: Announcement = {
   say(words) {
     const { config, result } = classicSetup.getState()
     const test = failureOutcome.getState()
-    if (test) return `${arrayStatus(words, test)}\n${arrayOutlook(words, config.level, test)}`
+    if (test) return `${arrayStatus(words, test)}\n${arrayOutlook(words, config, test)}`
     return result.error ? classicReason(words, config, result.error) : resultSummary(words, result)
   },
 }

@@ -3,8 +3,13 @@ import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { useWords } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
-import { clearBaseline, saveBaseline, useBaselineStore } from '@/stores/baselineStore'
-import { changeNas, nasSetup } from '@/stores/nasStore'
+import {
+  clearBaseline,
+  revertToBaseline,
+  saveBaseline,
+  useBaselineStore,
+} from '@/stores/baselineStore'
+import { nasSetup } from '@/stores/nasStore'
 import AppText from '../ui/AppText'
 import Button from '../ui/Button'
 import Card from '../ui/Card'
@@ -37,7 +42,7 @@ export default function BaselineCard(): ReactNode {
             <Button
               kind="outlined"
               label={t('baseline.revert')}
-              onPress={() => changeNas(baseline.config)}
+              onPress={revertToBaseline}
               testID="nas-revert"
             />
             <Button

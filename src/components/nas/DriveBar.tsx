@@ -6,16 +6,17 @@ import { useWords } from '@/lib/i18n/words'
 import RoleFill, { ROLE_FRAMES } from '../result/RoleFill'
 import AppText from '../ui/AppText'
 import Spoken from '../ui/Spoken'
-import ToScale from './ToScale'
 
 interface Props {
   number: number
   driveTB: number
+  /** The drive that fills the width. */
+  largestTB: number
   segments: Segment[]
   half: boolean
 }
 
-function DriveBar({ number, driveTB, segments, half }: Props): ReactNode {
+function DriveBar({ number, driveTB, largestTB, segments, half }: Props): ReactNode {
   const { t, tb } = useWords()
 
   return (
@@ -24,7 +25,7 @@ function DriveBar({ number, driveTB, segments, half }: Props): ReactNode {
         {number}
       </AppText>
       <View className="flex-1">
-        <ToScale sizeTB={driveTB}>
+        <View className="flex-row" style={{ width: `${(driveTB / largestTB) * 100}%` }}>
           {segments.map(({ role, sizeTB }) => (
             <Spoken
               key={role}
@@ -36,7 +37,7 @@ function DriveBar({ number, driveTB, segments, half }: Props): ReactNode {
               <RoleFill role={role} />
             </Spoken>
           ))}
-        </ToScale>
+        </View>
         <View aria-hidden className="flex-row flex-wrap items-start gap-x-2">
           {segments.map(({ role, sizeTB }) => (
             <AppText key={role} kind={half ? 'tiny' : 'caption'} className="max-w-full">

@@ -20,6 +20,7 @@ export default function DriveDrawing(): ReactNode {
   const { valid, segments } = result
   if (!valid) return null
 
+  const largestTB = Math.max(...drives.map((drive) => drive.sizeTB))
   const roles = ROLES.filter((role) =>
     segments.some((parts) => parts.some((part) => part.role === role)),
   )
@@ -42,6 +43,7 @@ export default function DriveDrawing(): ReactNode {
             key={index}
             number={index + 1}
             driveTB={sizeTB}
+            largestTB={largestTB}
             segments={segments[position]}
             half={twoPanes && drives.length > MOST_IN_ONE_COLUMN}
           />

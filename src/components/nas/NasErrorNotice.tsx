@@ -3,10 +3,10 @@ import { useStore } from 'zustand'
 import { drivesIn, mostCommonSize, type NasConfig, type NasError } from '@/engine'
 import { nasReason } from '@/lib/i18n/phrases'
 import { useWords, type Words } from '@/lib/i18n/words'
-import { nasSetup } from '@/stores/nasStore'
+import { changeBays, nasSetup } from '@/stores/nasStore'
 import Button from '../ui/Button'
 import Notice from '../ui/Notice'
-import { changeBays } from './changeBays'
+import { confirmRemoval } from './confirmRemoval'
 
 export default function NasErrorNotice(): ReactNode {
   const words = useWords()
@@ -23,7 +23,7 @@ export default function NasErrorNotice(): ReactNode {
     <Notice tone="error" title={nasReason(words, config, error)} body={body} testID="nas-error">
       <Button
         label={describeFix(words, config, error)}
-        onPress={() => changeBays(words, error.fix.bays)}
+        onPress={() => changeBays(error.fix.bays, confirmRemoval(words))}
         testID="nas-fix"
       />
     </Notice>

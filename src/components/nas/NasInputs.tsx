@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react'
-import { BAY_RANGE, clamp, SYSTEM_RULES } from '@/engine'
+import { BAY_RANGE, parityOf, SYSTEM_RULES } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import type { OpenPicker } from '@/lib/input/usePicker'
 import { TOPIC_NAMES } from '@/lib/topics/names'
-import { stepParity, useNasStore } from '@/stores/nasStore'
+import { stepBays, stepParity, useNasStore } from '@/stores/nasStore'
 import Card from '../ui/Card'
 import FieldGrid from '../ui/fields/FieldGrid'
 import SelectField from '../ui/fields/SelectField'
 import Stepper from '../ui/fields/Stepper'
-import { stepBays } from './changeBays'
+import { confirmRemoval } from './confirmRemoval'
 import type { NasPickerName } from './NasPicker'
 
 interface Props {
@@ -18,10 +18,9 @@ interface Props {
 export default function NasInputs({ onOpen }: Props): ReactNode {
   const words = useWords()
   const { t } = words
-  const system = useNasStore((config) => config.system)
-  const parityCount = useNasStore((config) => config.parityCount)
-  const bayCount = useNasStore(({ bays }) => bays.length)
-  const full = useNasStore(({ bays }) => bays.every((bay) => bay.sizeTB !== null))
+  const config = useNasStore()
+  const { system, bays } = config
+  const full = bays.every((bay) => bay.sizeTB !== null)
   const { maxBays, parityRange } = SYSTEM_RULES[system]
 
   return (
@@ -36,18 +35,18 @@ export default function NasInputs({ onOpen }: Props): ReactNode {
         />
         <Stepper
           label={t('field.bays')}
-          value={bayCount}
+          value={bays.length}
           range={{ min: BAY_RANGE.min, max: maxBays }}
-          onStep={(by) => stepBays(words, by)}
+          onStep={(by) => stepBays(by, confirmRemoval(words))}
           repeatsDown={!full}
           testID="nas-bays"
         />
         {parityRange && (
           <Stepper
             label={t('field.parity')}
-            value={clamp(parityCount, parityRange)}
+            value={parityOf(config)}
             range={parityRange}
-            onStep={(by) => stepParity(by, parityRange)}
+            onStep={stepParity}
             testID="nas-parity"
           />
         )}

@@ -1,10 +1,11 @@
 import { countsIn } from '../limits'
-import type { Geometry } from '../types'
+import type { ClassicConfig, Geometry } from '../types'
 
 export interface FailureOutcome {
   groups: number
   /** Groups, counted from 0, that have lost more drives than they survive. */
   lostGroups: number[]
+  failures: number
   remainingDrives: number
   /** How many of the remaining drives would lose the array by failing next. */
   fatalDrives: number
@@ -26,7 +27,13 @@ export function assessFailures(geometry: Geometry, failedDrives: number[]): Fail
     if (failed > tolerance) lostGroups.push(group)
     if (failed === tolerance) fatalDrives += width - failed
   }
-  return { groups, lostGroups, fatalDrives, remainingDrives: groups * width - failedDrives.length }
+  const failures = failedDrives.length
+  return { groups, lostGroups, failures, fatalDrives, remainingDrives: groups * width - failures }
+}
+
+/** Nothing is striped in a JBOD, so the drives that are left may keep their data. */
+export function keepsOtherDrives({ level, driveCount }: ClassicConfig, failures: number): boolean {
+  return level === 'JBOD' && failures < driveCount
 }
 
 /** Exact counts, from the most failures always survived to the most ever survived. */

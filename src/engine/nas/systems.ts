@@ -36,14 +36,20 @@ export const SYSTEM_RULES: Record<System, SystemRule> = {
   BTRFS_RAID1: { ...selfBuilt, allocate: inTwoCopies, minDrives: 2, tolerance: 1 },
 }
 
-export function minDrivesOf({ system, parityCount }: NasConfig): number {
-  const rule = SYSTEM_RULES[system]
-  return rule.parityRange ? clamp(parityCount, rule.parityRange) + 1 : rule.minDrives
+/** For the systems that let it be chosen, held to their own range; 0 for the others. */
+export function parityOf({ system, parityCount }: NasConfig): number {
+  const { parityRange } = SYSTEM_RULES[system]
+  return parityRange ? clamp(parityCount, parityRange) : 0
 }
 
-export function toleranceOf({ system, parityCount }: NasConfig, driveCount: number): number {
-  const rule = SYSTEM_RULES[system]
-  if (rule.parityRange) return clamp(parityCount, rule.parityRange)
+export function minDrivesOf(config: NasConfig): number {
+  const rule = SYSTEM_RULES[config.system]
+  return rule.parityRange ? parityOf(config) + 1 : rule.minDrives
+}
+
+export function toleranceOf(config: NasConfig, driveCount: number): number {
+  const rule = SYSTEM_RULES[config.system]
+  if (rule.parityRange) return parityOf(config)
   return rule.tolerance === 'allButOne' ? driveCount - 1 : rule.tolerance
 }
 

@@ -1,8 +1,8 @@
+import { keepsOtherDrives } from '@/engine'
 import type {
   ClassicConfig,
   ClassicError,
   FailureOutcome,
-  Level,
   NasConfig,
   NasError,
   Result,
@@ -48,10 +48,10 @@ export function arrayStatus({ t }: Words, { groups, lostGroups }: FailureOutcome
   return t(lostGroups.length === 1 ? 'strip.lostInGroup' : 'strip.lostInGroups', { numbers })
 }
 
-export function arrayOutlook({ t }: Words, level: Level, outcome: FailureOutcome): string {
-  const { lostGroups, fatalDrives, remainingDrives: count } = outcome
+export function arrayOutlook({ t }: Words, config: ClassicConfig, outcome: FailureOutcome): string {
+  const { lostGroups, failures, fatalDrives, remainingDrives: count } = outcome
   if (lostGroups.length > 0) {
-    return t(level === 'JBOD' && count > 0 ? 'strip.partlyLost' : 'strip.allLost')
+    return t(keepsOtherDrives(config, failures) ? 'strip.partlyLost' : 'strip.allLost')
   }
   if (count === 1) return t('strip.lastDrive')
   if (fatalDrives === 0) return t('strip.noneFatal', { count })
