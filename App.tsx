@@ -4,10 +4,11 @@ import { hide as hideSplash } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import type { ReactNode } from 'react'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
-import WordsProvider from '@/components/WordsProvider'
+import WordsProvider from '@/lib/i18n/WordsProvider'
 import { FONTS } from '@/lib/theme/fonts'
 import { deviceStorage, type KeyValueStorage } from '@/lib/storage/deviceStorage'
 import RootStack from '@/navigation/RootStack'
+import { usePrefsStore } from '@/stores/prefsStore'
 import { useStoredRecords } from '@/stores/records'
 
 interface Props {
@@ -17,12 +18,13 @@ interface Props {
 export default function App({ storage = deviceStorage }: Props): ReactNode {
   const [fontsLoaded, fontError] = useFonts(FONTS)
   const restored = useStoredRecords(storage)
+  const language = usePrefsStore((prefs) => prefs.language)
   if (!restored || !(fontsLoaded || fontError)) return null
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="auto" />
-      <WordsProvider>
+      <WordsProvider choice={language}>
         <RootStack onReady={hideSplash} />
       </WordsProvider>
     </SafeAreaProvider>

@@ -9,6 +9,13 @@ const upwardImports = LAYERS.slice(1).map((layer, position) => ({
   from: LAYERS.slice(0, position + 1).map((above) => `./src/${above}`),
 }))
 
+// These take props only, so that each can be tested alone.
+const FEATURES = ['stores', 'components/classic', 'components/nas', 'components/learn']
+const propsOnly = [
+  { target: './src/components/ui', from: [...FEATURES, 'components/result'] },
+  { target: './src/components/result', from: FEATURES },
+].map(({ target, from }) => ({ target, from: from.map((folder) => `./src/${folder}`) }))
+
 const IMPORT_ORDER = {
   groups: ['external', 'internal', 'parent', 'sibling'],
   pathGroups: [{ pattern: '@/**', group: 'internal' }],
@@ -21,7 +28,7 @@ module.exports = defineConfig([
   expo,
   {
     rules: {
-      'import/no-restricted-paths': ['error', { zones: upwardImports }],
+      'import/no-restricted-paths': ['error', { zones: [...upwardImports, ...propsOnly] }],
       // The React Compiler silently skips a component that breaks these, which slows every tap.
       'react-hooks/hooks': 'error',
       'react-hooks/todo': 'error',

@@ -12,7 +12,7 @@ export {
 } from './classic/failures'
 export { geometryOf, groupCountRange, validGroupCounts, withLevel } from './classic/geometry'
 export { LEVEL_RATINGS, LEVEL_RULES, TOP_RATING } from './classic/levels'
-export { workingOf } from './classic/working'
+export { workingOf, type Working } from './classic/working'
 
 export {
   baysOf,
@@ -23,6 +23,6 @@ export {
   withBaySize,
 } from './nas/bays'
 export { calculateNas } from './nas/calculate'
-export { compareSystems, differenceFrom, type Comparison } from './nas/compare'
+export { compareSystems, differenceFrom, type Comparison, type Difference } from './nas/compare'
 export { parityOf, SYSTEM_RULES } from './nas/systems'
 export { findBiggestUpgrade } from './nas/upgrade'

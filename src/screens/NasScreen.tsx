@@ -6,13 +6,12 @@ import { NAS_ANNOUNCEMENT } from '@/components/nas/announcement'
 import BaselineCard from '@/components/nas/BaselineCard'
 import BayGrid from '@/components/nas/BayGrid'
 import DriveDrawing from '@/components/nas/DriveDrawing'
+import NasAdvice from '@/components/nas/NasAdvice'
 import NasErrorNotice from '@/components/nas/NasErrorNotice'
 import NasInputs from '@/components/nas/NasInputs'
 import NasPicker, { type NasPickerName } from '@/components/nas/NasPicker'
 import NasResultCard from '@/components/nas/NasResultCard'
-import SnapraidNotice from '@/components/nas/SnapraidNotice'
 import UpgradeCard from '@/components/nas/UpgradeCard'
-import WideRaidzNotice from '@/components/result/WideRaidzNotice'
 import Button from '@/components/ui/Button'
 import Pane from '@/components/ui/panes/Pane'
 import Screen from '@/components/ui/panes/Screen'
@@ -22,7 +21,7 @@ import { useWords } from '@/lib/i18n/words'
 import { usePicker } from '@/lib/input/usePicker'
 import type { StackRoutes } from '@/lib/layout/routes'
 import { usePanes } from '@/lib/layout/usePanes'
-import { nasSetup, useNasStore } from '@/stores/nasStore'
+import { useNasStore } from '@/stores/nasStore'
 
 export default function NasScreen(): ReactNode {
   const { t } = useWords()
@@ -37,8 +36,7 @@ export default function NasScreen(): ReactNode {
   const findings = (
     <>
       <DriveDrawing />
-      <SnapraidNotice />
-      <WideRaidzNotice from={nasSetup} />
+      <NasAdvice />
       <UpgradeCard />
     </>
   )

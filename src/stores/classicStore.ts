@@ -24,11 +24,6 @@ export const classicSetup = derive(useClassicStore, (config) => {
   const result = calculateClassic(config)
   return { config, result, geometry: geometryOf(config), working: workingOf(config, result) }
 })
-export type ClassicSetup = ReturnType<typeof classicSetup.getState>
-
-export const rebuildRisk = derive(classicSetup, ({ result }) =>
-  result.warnings.find((warning) => warning.code === 'REBUILD_RISK'),
-)
 
 export function changeClassic(changes: Partial<ClassicConfig>): void {
   change(useClassicStore, changes)
@@ -36,10 +31,6 @@ export function changeClassic(changes: Partial<ClassicConfig>): void {
 
 export function pickLevel(level: Level): void {
   changeClassic(withLevel(useClassicStore.getState(), level))
-}
-
-export function switchToSaferLevel(): void {
-  changeClassic({ ...rebuildRisk.getState()?.fixAction })
 }
 
 export function stepDrives(by: number): void {

@@ -1,9 +1,6 @@
 import { createStore, type StoreApi } from 'zustand'
 
-export type ReadonlyStore<State> = Pick<
-  StoreApi<State>,
-  'getState' | 'getInitialState' | 'subscribe'
->
+type ReadonlyStore<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>
 
 /** A store that follows another, calculated once for each change however many parts read it. */
 export function derive<Source, Derived>(

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react'
-import { useStore } from 'zustand'
-import { LEVEL_RULES, type ClassicConfig } from '@/engine'
+import { LEVEL_RULES, type ClassicConfig, type ClassicError } from '@/engine'
 import { classicReason } from '@/lib/i18n/phrases'
 import { useWords, type Words } from '@/lib/i18n/words'
-import { changeClassic, classicSetup } from '@/stores/classicStore'
+import { changeClassic } from '@/stores/classicStore'
 import Button from '../ui/Button'
 import Notice from '../ui/Notice'
 
-export default function ClassicErrorNotice(): ReactNode {
-  const words = useWords()
-  const { config, result } = useStore(classicSetup)
-  const { error } = result
-  if (!error) return null
+interface Props {
+  config: ClassicConfig
+  error: ClassicError
+}
 
+export default function ClassicErrorNotice({ config, error }: Props): ReactNode {
+  const words = useWords()
   const { driveCount, groupCount } = config
   const body =
     LEVEL_RULES[config.level].grouping === 'chosen' && groupCount > 1

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
-import { LEVEL_RULES } from '@/engine'
+import { keepsOtherDrives, LEVEL_RULES } from '@/engine'
 import { classicSetup } from '@/stores/classicStore'
 import RatingsCard from '../result/RatingsCard'
 import ResultCard from '../result/ResultCard'
@@ -10,26 +10,29 @@ import DriveStrip from './DriveStrip'
 import RebuildNotice from './RebuildNotice'
 
 export default function ClassicResults(): ReactNode {
-  const level = useStore(classicSetup, ({ config }) => config.level)
-  const valid = useStore(classicSetup, ({ result }) => result.valid)
+  const { config, result, geometry } = useStore(classicSetup)
 
   return (
     <>
       <ResultCard
-        from={classicSetup}
-        topic={level}
-        raidz={LEVEL_RULES[level].raidz}
+        result={result}
         tab="classic"
+        raidz={LEVEL_RULES[config.level].raidz}
+        keepsOtherDrives={keepsOtherDrives(config, 1)}
       />
-      {valid ? (
+      {result.error && <ClassicErrorNotice config={config} error={result.error} />}
+      {geometry && (
         <>
-          <DriveStrip />
-          <RatingsCard level={level} />
-          <RebuildNotice />
-          <WideRaidzNotice from={classicSetup} />
+          <DriveStrip config={config} geometry={geometry} segments={result.segments} />
+          <RatingsCard level={config.level} />
         </>
-      ) : (
-        <ClassicErrorNotice />
+      )}
+      {result.warnings.map((warning) =>
+        warning.code === 'REBUILD_RISK' ? (
+          <RebuildNotice key={warning.code} risk={warning} />
+        ) : (
+          <WideRaidzNotice key={warning.code} width={warning.width} />
+        ),
       )}
     </>
   )

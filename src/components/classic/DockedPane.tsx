@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react'
 import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native'
-import PinnedResult from '../result/PinnedResult'
 import Pane from '../ui/panes/Pane'
+import ClassicPinned from './ClassicPinned'
 
 const LARGEST_DOCK_SHARE = 0.4
 const DOCK_PADDING = 17
@@ -34,7 +34,7 @@ export default function DockedPane({ inputs, children }: Props): ReactNode {
   )
 
   return (
-    <Pane dock={docked ? measured : <PinnedResult />}>
+    <Pane dock={docked ? measured : <ClassicPinned />}>
       {children}
       {!docked && measured}
     </Pane>

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react'
 import { useWindowDimensions, View } from 'react-native'
-import { useStore } from 'zustand'
-import { countsIn } from '@/engine'
+import type { Segment } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { CARD_INSET } from '@/lib/layout/metrics'
 import { usePanes } from '@/lib/layout/usePanes'
-import { classicSetup } from '@/stores/classicStore'
 import AppText from '../ui/AppText'
 import DriveTile from './DriveTile'
 
@@ -16,11 +14,12 @@ interface Props {
   /** Counted from 0. */
   group: number
   named: boolean
+  drives: Segment[][]
 }
 
-export default function DriveGroup({ group, named }: Props): ReactNode {
+export default function DriveGroup({ group, named, drives }: Props): ReactNode {
   const { t } = useWords()
-  const width = useStore(classicSetup, ({ geometry }) => geometry?.width ?? 0)
+  const width = drives.length
   const room = usePanes().resultsWidth - 2 * CARD_INSET
   const tileWidth = Math.ceil(TILE_WIDTH * Math.max(useWindowDimensions().fontScale, 1))
 
@@ -33,11 +32,12 @@ export default function DriveGroup({ group, named }: Props): ReactNode {
     <View className="gap-1" style={{ maxWidth }}>
       {named && <AppText kind="caption">{t('strip.group', { number: group + 1 })}</AppText>}
       <View className="flex-row flex-wrap items-start gap-1">
-        {countsIn({ min: 1, max: width }).map((number) => (
+        {drives.map(([segment], position) => (
           <DriveTile
-            key={number}
-            drive={group * width + number - 1}
-            number={number}
+            key={position}
+            {...segment}
+            drive={group * width + position}
+            number={position + 1}
             group={named ? group + 1 : null}
             minWidth={tileWidth}
           />

@@ -1,13 +1,12 @@
 import { memo, type ReactNode } from 'react'
-import { useStore } from 'zustand'
+import type { Segment } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import { classicSetup } from '@/stores/classicStore'
 import { toggleDrive, useFailedDrivesStore } from '@/stores/failedDrivesStore'
 import RoleFill, { ROLE_FRAMES } from '../result/RoleFill'
 import AppText from '../ui/AppText'
 import Touchable from '../ui/Touchable'
 
-interface Props {
+interface Props extends Segment {
   /** Counted from 0 across groups. */
   drive: number
   /** Counted from 1 within its group. */
@@ -16,10 +15,8 @@ interface Props {
   minWidth: number
 }
 
-function DriveTile({ drive, number, group, minWidth }: Props): ReactNode {
+function DriveTile({ role, sizeTB, drive, number, group, minWidth }: Props): ReactNode {
   const { t, tb } = useWords()
-  const role = useStore(classicSetup, ({ result }) => result.segments[drive]?.[0].role)
-  const sizeTB = useStore(classicSetup, ({ config }) => config.driveSizeTB)
   const failed = useFailedDrivesStore((drives) => drives.includes(drive))
   const facts = { number, size: tb(sizeTB), role: t(`role.${role}`) }
 

@@ -1,22 +1,19 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { useStore } from 'zustand'
-import { useShallow } from 'zustand/shallow'
-import { survivalOdds } from '@/engine'
+import { survivalOdds, type Geometry } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import { classicSetup } from '@/stores/classicStore'
 import AppText from '../ui/AppText'
 import OddsRow from './OddsRow'
 
 const MOST_IN_ONE_COLUMN = 3
 
-export default function OddsTable(): ReactNode {
+interface Props {
+  geometry: Geometry
+}
+
+export default function OddsTable({ geometry }: Props): ReactNode {
   const { t } = useWords()
-  const geometry = useStore(
-    classicSetup,
-    useShallow((setup) => setup.geometry),
-  )
-  const odds = geometry ? survivalOdds(geometry) : []
+  const odds = survivalOdds(geometry)
 
   return (
     <View testID="odds" className="gap-1.5 border-t border-border pt-2">

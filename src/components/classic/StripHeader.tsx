@@ -1,16 +1,21 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { useStore } from 'zustand'
+import type { FailureOutcome } from '@/engine'
+import { arrayStatus } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
-import { failureOutcome, restoreAllDrives } from '@/stores/failedDrivesStore'
+import { restoreAllDrives } from '@/stores/failedDrivesStore'
 import AppText from '../ui/AppText'
+import Badge from '../ui/Badge'
 import Touchable from '../ui/Touchable'
-import ArrayStatus from './ArrayStatus'
+
+interface Props {
+  outcome: FailureOutcome | null
+}
 
 /** As tall with a status as without, so that the drives stay under the thumb. */
-export default function StripHeader(): ReactNode {
-  const { t } = useWords()
-  const testing = useStore(failureOutcome, (outcome) => outcome !== null)
+export default function StripHeader({ outcome }: Props): ReactNode {
+  const words = useWords()
+  const { t } = words
 
   return (
     <View className="-mb-2 -mt-2.5 flex-row flex-wrap items-center gap-x-2">
@@ -20,10 +25,14 @@ export default function StripHeader(): ReactNode {
       {/* Two views: a phone breaks the inner row by percentages of the outer one. */}
       <View className="min-w-[60%] flex-1">
         <View className="min-h-touch flex-row flex-wrap content-center items-center justify-end gap-x-2">
-          {testing ? (
+          {outcome ? (
             <>
               <View className="min-w-[55%] flex-1 items-end">
-                <ArrayStatus />
+                <Badge
+                  text={arrayStatus(words, outcome)}
+                  tone={outcome.lostGroups.length > 0 ? 'bad' : 'good'}
+                  testID="array-status"
+                />
               </View>
               <Touchable
                 onPress={restoreAllDrives}

@@ -10,38 +10,35 @@ import WorkingLine from './WorkingLine'
 
 export default function WorkingCard(): ReactNode {
   const { t, tb, tib } = useWords()
-  const valid = useStore(classicSetup, ({ result }) => result.valid)
-  const { redundancy, tolerance, raidz } = useStore(
-    classicSetup,
-    ({ config }) => LEVEL_RULES[config.level],
-  )
-  if (!valid) return null
+  const { config, result, working } = useStore(classicSetup)
+  const { redundancy, tolerance, raidz } = LEVEL_RULES[config.level]
+  if (!result.valid) return null
 
   return (
     <Card title={t('working.title')} testID="working">
       <WorkingLine
         label={t('result.raw')}
-        how={({ config }) => `${config.driveCount} × ${tb(config.driveSizeTB)}`}
-        figure={({ result }) => tb(result.rawTB)}
+        how={`${config.driveCount} × ${tb(config.driveSizeTB)}`}
+        figure={tb(result.rawTB)}
       />
       {tolerance !== 0 && (
         <WorkingLine
           label={t(`working.${redundancy}`)}
-          how={({ config, working }) => `${working.redundantDrives} × ${tb(config.driveSizeTB)}`}
-          figure={({ working }) => `−${tb(working.redundantTB)}`}
+          how={`${working.redundantDrives} × ${tb(config.driveSizeTB)}`}
+          figure={`−${tb(working.redundantTB)}`}
         />
       )}
       <WorkingLine
         label={t('result.usable')}
-        how={({ config, working }) => `${working.dataDrives} × ${tb(config.driveSizeTB)}`}
-        figure={({ result }) => tb(result.usableTB)}
+        how={`${working.dataDrives} × ${tb(config.driveSizeTB)}`}
+        figure={tb(result.usableTB)}
       />
       <WorkingLine
         label={t('working.tib')}
-        how={({ result }) => `${tb(result.usableTB)} × 10¹² ÷ 2⁴⁰`}
-        figure={({ result }) => tib(result.reportedTiB)}
+        how={`${tb(result.usableTB)} × 10¹² ÷ 2⁴⁰`}
+        figure={tib(result.reportedTiB)}
       />
-      {raidz && <RaidzWorking />}
+      <RaidzWorking result={result} working={working} />
       <AppText kind="caption" className="border-t border-border pt-2">
         {t(raidz ? 'working.otherOverhead' : 'working.overhead')}
       </AppText>

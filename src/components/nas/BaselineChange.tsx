@@ -1,19 +1,16 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { useStore } from 'zustand'
-import { differenceFrom } from '@/engine'
+import type { Difference } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import { useBaselineStore } from '@/stores/baselineStore'
-import { nasSetup } from '@/stores/nasStore'
 import FigureRow from '../result/FigureRow'
 import Badge from '../ui/Badge'
 
-export default function BaselineChange(): ReactNode {
+interface Props {
+  difference: Difference
+}
+
+export default function BaselineChange({ difference }: Props): ReactNode {
   const { t, signed, signedTB } = useWords()
-  const { result } = useStore(nasSetup)
-  const baseline = useBaselineStore()
-  const difference = baseline && differenceFrom(baseline.result, result)
-  if (!difference) return null
   const { usableTB, unusedTB, failures } = difference
 
   return (

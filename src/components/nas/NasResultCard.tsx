@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
-import { SYSTEM_RULES } from '@/engine'
+import { calculateNas, differenceFrom, SYSTEM_RULES } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
+import { useBaselineStore } from '@/stores/baselineStore'
 import { nasSetup } from '@/stores/nasStore'
 import Figure from '../result/Figure'
 import FigureRow from '../result/FigureRow'
@@ -10,16 +11,16 @@ import BaselineChange from './BaselineChange'
 
 export default function NasResultCard(): ReactNode {
   const { t, tb } = useWords()
-  const system = useStore(nasSetup, ({ config }) => config.system)
+  const { config, result } = useStore(nasSetup)
+  const baseline = useBaselineStore()
+  const difference = baseline && differenceFrom(calculateNas(baseline.config), result)
 
   return (
-    <ResultCard from={nasSetup} topic={system} raidz={SYSTEM_RULES[system].raidz} tab="nas">
+    <ResultCard result={result} tab="nas" raidz={SYSTEM_RULES[config.system].raidz}>
       <FigureRow label={t('result.unused')}>
-        <Figure from={nasSetup} testID="nas-unused">
-          {({ unusedTB }) => tb(unusedTB)}
-        </Figure>
+        <Figure testID="nas-unused">{result.valid && tb(result.unusedTB)}</Figure>
       </FigureRow>
-      <BaselineChange />
+      {difference && <BaselineChange difference={difference} />}
     </ResultCard>
   )
 }

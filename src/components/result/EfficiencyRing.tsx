@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Svg, { Circle } from 'react-native-svg'
+import { clamp } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { usePalette } from '@/lib/theme/usePalette'
-import Live from '../Live'
 import AppText from '../ui/AppText'
 import Spoken from '../ui/Spoken'
-import Figure, { type ResultSource } from './Figure'
+import Figure from './Figure'
 
 const DIAMETER = 76
 const STROKE = 7
@@ -15,18 +15,22 @@ const CIRCLE = { cx: CENTRE, cy: CENTRE, r: CENTRE - STROKE / 2, strokeWidth: ST
 const LENGTH = 2 * Math.PI * CIRCLE.r
 const ARC_FROM_THE_TOP = { transform: [{ rotate: '-90deg' }] }
 
+/** It grows with the text, until it would be wider than a card on a small phone. */
+const SCALES = { min: 1, max: 3.2 }
+
 interface Props {
-  from: ResultSource
+  /** 0 while the setup is invalid. */
+  efficiency: number
   testID: string
 }
 
-export default function EfficiencyRing({ from, testID }: Props): ReactNode {
+export default function EfficiencyRing({ efficiency, testID }: Props): ReactNode {
   const { t, percent } = useWords()
   const palette = usePalette()
-  const size = DIAMETER * Math.max(useWindowDimensions().fontScale, 1)
+  const size = DIAMETER * clamp(useWindowDimensions().fontScale, SCALES)
 
   return (
-    <Spoken className="items-center gap-0.5">
+    <Spoken className="max-w-full items-center gap-0.5">
       <AppText kind="caption">{t('result.efficiency')}</AppText>
       <View
         className="items-center justify-center px-2.5 web:aspect-square"
@@ -35,23 +39,15 @@ export default function EfficiencyRing({ from, testID }: Props): ReactNode {
         <View aria-hidden style={[StyleSheet.absoluteFill, ARC_FROM_THE_TOP]}>
           <Svg width="100%" height="100%" viewBox={`0 0 ${DIAMETER} ${DIAMETER}`}>
             <Circle {...CIRCLE} stroke={palette.border} />
-            <Live from={from}>
-              {({ result }) =>
-                result.valid && (
-                  <Circle
-                    {...CIRCLE}
-                    stroke={palette.data}
-                    strokeLinecap="round"
-                    strokeDasharray={[result.efficiency * LENGTH, LENGTH]}
-                  />
-                )
-              }
-            </Live>
+            <Circle
+              {...CIRCLE}
+              stroke={efficiency > 0 ? palette.data : 'none'}
+              strokeLinecap="round"
+              strokeDasharray={[efficiency * LENGTH, LENGTH]}
+            />
           </Svg>
         </View>
-        <Figure from={from} testID={testID}>
-          {({ efficiency }) => percent(efficiency)}
-        </Figure>
+        <Figure testID={testID}>{efficiency > 0 && percent(efficiency)}</Figure>
       </View>
     </Spoken>
   )

@@ -1,26 +1,26 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { useStore } from 'zustand'
+import type { Result } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { usePanes } from '@/lib/layout/usePanes'
 import AppText from '../ui/AppText'
 import Spoken from '../ui/Spoken'
 import EfficiencyRing from './EfficiencyRing'
-import Figure, { type ResultSource } from './Figure'
+import Figure from './Figure'
 
 const ROOMY_WIDTH = 340
 
 interface Props {
-  from: ResultSource
+  result: Result
   tab: 'classic' | 'nas'
 }
 
-export default function Headline({ from, tab }: Props): ReactNode {
+export default function Headline({ result, tab }: Props): ReactNode {
   const { t, number, tb, tib } = useWords()
+  const { valid, usableTB, rawTB, reportedTiB, efficiency } = result
   // A long figure steps down a size, so that all three stay on one line.
-  const mostDigits = usePanes().resultsWidth >= ROOMY_WIDTH ? 3 : 2
-  const long = useStore(from, ({ result }) => String(result.usableTB).length > mostDigits)
-  const unit = <AppText kind="figure">{` ${t('unit.tb')}`}</AppText>
+  const long = String(usableTB).length > (usePanes().resultsWidth >= ROOMY_WIDTH ? 3 : 2)
+  const unit = <AppText kind="figure">{`\u00a0${t('unit.tb')}`}</AppText>
 
   return (
     <View className="flex-row flex-wrap justify-between gap-2">
@@ -29,11 +29,11 @@ export default function Headline({ from, tab }: Props): ReactNode {
           <Spoken className="max-w-full grow">
             <AppText kind="caption">{t('result.usable')}</AppText>
             <Figure
-              from={from}
-              className={long ? 'type-hero py-[7px] text-[28px]' : 'type-hero'}
+              kind="hero"
+              className={long ? 'py-[7px] text-[28px]' : ''}
               testID={`${tab}-usable`}
             >
-              {({ usableTB }) => (
+              {valid && (
                 <>
                   {number(usableTB)}
                   {unit}
@@ -43,20 +43,16 @@ export default function Headline({ from, tab }: Props): ReactNode {
           </Spoken>
           <Spoken className="max-w-full grow">
             <AppText kind="caption">{t('result.raw')}</AppText>
-            <Figure
-              from={from}
-              className={long ? 'type-section pt-[18px]' : 'type-figure pt-[19px]'}
-              testID={`${tab}-raw`}
-            >
-              {({ rawTB }) => tb(rawTB)}
+            <Figure kind={long ? 'section' : 'figure'} className="pt-[19px]" testID={`${tab}-raw`}>
+              {valid && tb(rawTB)}
             </Figure>
           </Spoken>
         </View>
-        <Figure from={from} className="type-note" testID={`${tab}-tib`}>
-          {({ reportedTiB }) => t('result.reported', { size: tib(reportedTiB) })}
+        <Figure kind="note" wraps testID={`${tab}-tib`}>
+          {valid && t('result.reported', { size: tib(reportedTiB) })}
         </Figure>
       </View>
-      <EfficiencyRing from={from} testID={`${tab}-efficiency`} />
+      <EfficiencyRing efficiency={efficiency} testID={`${tab}-efficiency`} />
     </View>
   )
 }

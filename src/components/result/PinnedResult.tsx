@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react'
-import { useStore } from 'zustand'
+import type { Result } from '@/engine'
 import { resultSummary } from '@/lib/i18n/phrases'
 import { NO_FIGURE, useWords } from '@/lib/i18n/words'
-import { classicSetup } from '@/stores/classicStore'
 import AppText from '../ui/AppText'
 import Emphasis from '../ui/Emphasis'
 
+interface Props {
+  result: Result
+}
+
 /** Keeps usable, raw and efficiency in view when the inputs are too tall to dock. */
-export default function PinnedResult(): ReactNode {
+export default function PinnedResult({ result }: Props): ReactNode {
   const words = useWords()
-  const { result } = useStore(classicSetup)
 
   return (
     <AppText

@@ -1,50 +1,54 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import type { Result } from '@/engine'
+import { toleranceNote } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
-import type { Topic } from '@/lib/topics/names'
 import Card from '../ui/Card'
-import Figure, { type ResultSource } from './Figure'
+import Emphasis from '../ui/Emphasis'
+import Figure from './Figure'
 import FigureRow from './FigureRow'
 import Headline from './Headline'
-import ToleranceNote from './ToleranceNote'
 
 interface Props {
-  from: ResultSource
-  topic: Topic
-  raidz: boolean
+  result: Result
   tab: 'classic' | 'nas'
+  /** The ZFS rows stay while the setup is invalid, so that the card keeps its height. */
+  raidz: boolean
+  keepsOtherDrives?: boolean
   children?: ReactNode
 }
 
-export default function ResultCard({ from, topic, raidz, tab, children }: Props): ReactNode {
-  const { t, tib } = useWords()
+export default function ResultCard({
+  result,
+  tab,
+  raidz,
+  keepsOtherDrives = false,
+  children,
+}: Props): ReactNode {
+  const words = useWords()
+  const { t, tib } = words
+  const { valid, zfsEstimateTiB, openZfsTiB } = result
+  const tolerance = valid && toleranceNote(words, result, keepsOtherDrives)
+
   return (
     <Card>
-      <Headline from={from} tab={tab} />
+      <Headline result={result} tab={tab} />
       <View className="gap-1 border-t border-border pt-2">
         {raidz && (
           <>
             <FigureRow label={t('result.zfsEstimate')}>
-              <Figure from={from} testID={`${tab}-zfs`}>
-                {({ zfsEstimateTiB }) => zfsEstimateTiB !== null && tib(zfsEstimateTiB)}
+              <Figure testID={`${tab}-zfs`}>
+                {zfsEstimateTiB !== null && tib(zfsEstimateTiB)}
               </Figure>
             </FigureRow>
             <FigureRow label={t('result.openZfs')}>
-              <Figure from={from} testID={`${tab}-openzfs`}>
-                {({ openZfsTiB }) => openZfsTiB !== null && tib(openZfsTiB)}
-              </Figure>
+              <Figure testID={`${tab}-openzfs`}>{openZfsTiB !== null && tib(openZfsTiB)}</Figure>
             </FigureRow>
           </>
         )}
         <FigureRow label={t('result.failures')}>
-          <Figure from={from} className="type-caption max-w-full" testID={`${tab}-failures`}>
-            {({ failuresMin, failuresMax, segments }) => (
-              <ToleranceNote
-                partlySurvives={topic === 'JBOD' && segments.length > 1}
-                min={failuresMin}
-                max={failuresMax}
-              />
-            )}
+          <Figure kind={valid ? 'caption' : 'value'} wraps testID={`${tab}-failures`}>
+            {tolerance && <Emphasis text={tolerance} />}
           </Figure>
         </FigureRow>
         {children}

@@ -1,22 +1,14 @@
 import type { ReactNode } from 'react'
-import { useStore } from 'zustand'
 import { WIDEST_ADVISED_RAIDZ } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import Notice from '../ui/Notice'
-import type { ResultSource } from './Figure'
 
 interface Props {
-  from: ResultSource
+  width: number
 }
 
-export default function WideRaidzNotice({ from }: Props): ReactNode {
+export default function WideRaidzNotice({ width }: Props): ReactNode {
   const { t } = useWords()
-  const width = useStore(
-    from,
-    ({ result }) => result.warnings.find((warning) => warning.code === 'WIDE_RAIDZ')?.width,
-  )
-  if (!width) return null
-
   return (
     <Notice
       tone="caution"

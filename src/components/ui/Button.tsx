@@ -8,7 +8,7 @@ const KINDS = {
 }
 
 interface Props {
-  label: ReactNode
+  label: string
   onPress: () => void
   kind?: keyof typeof KINDS
   disabled?: boolean

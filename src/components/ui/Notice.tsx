@@ -9,7 +9,7 @@ const TITLE_COLORS = { caution: 'text-caution', error: 'text-error' }
 interface Props {
   tone: keyof typeof TITLE_COLORS
   title: string
-  body: ReactNode
+  body: string
   testID: string
   children?: ReactNode
 }

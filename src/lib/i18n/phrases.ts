@@ -62,3 +62,12 @@ export function arrayOutlook({ t }: Words, config: ClassicConfig, outcome: Failu
 export function languageName({ t }: Words, choice: LanguageChoice): string {
   return choice === 'system' ? t('learn.systemLanguage') : LANGUAGE_NAMES[choice]
 }
+
+export function toleranceNote(
+  { t }: Words,
+  { failuresMin: min, failuresMax: max }: Result,
+  keepsOthers: boolean,
+): string {
+  if (max === 0) return t(keepsOthers ? 'tolerance.JBOD' : 'tolerance.RAID0')
+  return min === max ? t('tolerance.any', { count: min }) : t('tolerance.depends', { min, max })
+}
