@@ -23,6 +23,7 @@ function DriveTile({ role, sizeTB, drive, number, group, minWidth }: Props): Rea
   return (
     <Touchable
       role="switch"
+      repeatable
       aria-checked={failed}
       aria-label={group ? t('drive.spokenInGroup', { ...facts, group }) : t('drive.spoken', facts)}
       accessibilityHint={t('drive.hint')}

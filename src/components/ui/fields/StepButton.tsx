@@ -31,6 +31,7 @@ export default function StepButton(props: Props): ReactNode {
     <Touchable
       aria-label={label}
       disabled={disabled}
+      repeatable={repeats}
       onPress={onStep}
       delayLongPress={HOLD_MS}
       onLongPress={() => {
