@@ -1,4 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react'
+import { AppState } from 'react-native'
+import { pressCount } from '@/lib/input/presses'
 import Icon from '../Icon'
 import Touchable from '../Touchable'
 
@@ -14,6 +16,7 @@ interface Props {
   testID: string
 }
 
+/** Held, it repeats until it is released, another control is pressed or the app is left. */
 export default function StepButton(props: Props): ReactNode {
   const { icon, label, disabled, repeats, onStep, testID } = props
   const [held, setHeld] = useState(false)
@@ -23,8 +26,14 @@ export default function StepButton(props: Props): ReactNode {
   const stepAgain = useEffectEvent(onStep)
   useEffect(() => {
     if (!held) return
-    const timer = setInterval(() => stepAgain(), REPEAT_MS)
-    return () => clearInterval(timer)
+    const stop = (): void => setHeld(false)
+    const presses = pressCount()
+    const timer = setInterval(() => (pressCount() === presses ? stepAgain() : stop()), REPEAT_MS)
+    const leaving = AppState.addEventListener('change', stop)
+    return () => {
+      clearInterval(timer)
+      leaving.remove()
+    }
   }, [held])
 
   return (
