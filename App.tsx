@@ -3,11 +3,13 @@ import { useFonts } from 'expo-font'
 import { hide as hideSplash } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import type { ReactNode } from 'react'
+import { ErrorBoundary } from 'react-error-boundary'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import WordsProvider from '@/lib/i18n/WordsProvider'
 import { FONTS } from '@/lib/theme/fonts'
 import { deviceStorage, type KeyValueStorage } from '@/lib/storage/deviceStorage'
 import RootStack from '@/navigation/RootStack'
+import CrashScreen from '@/screens/CrashScreen'
 import { usePrefsStore } from '@/stores/prefsStore'
 import { useStoredRecords } from '@/stores/records'
 
@@ -25,7 +27,9 @@ export default function App({ storage = deviceStorage }: Props): ReactNode {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="auto" />
       <WordsProvider choice={language}>
-        <RootStack onReady={hideSplash} />
+        <ErrorBoundary FallbackComponent={CrashScreen} onError={() => hideSplash()}>
+          <RootStack onReady={hideSplash} />
+        </ErrorBoundary>
       </WordsProvider>
     </SafeAreaProvider>
   )

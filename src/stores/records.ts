@@ -33,3 +33,9 @@ export function useStoredRecords(storage: KeyValueStorage): boolean {
   }, [storage])
   return restored
 }
+
+/** Classic and NAS as on a first launch. The language and the baseline stay. */
+export function resetInputs(): void {
+  useClassicStore.setState(useClassicStore.getInitialState(), true)
+  useNasStore.setState(useNasStore.getInitialState(), true)
+}

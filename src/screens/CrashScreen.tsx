@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react'
+import type { FallbackProps } from 'react-error-boundary'
+import { View } from 'react-native'
+import Button from '@/components/ui/Button'
+import Notice from '@/components/ui/Notice'
+import Pane from '@/components/ui/panes/Pane'
+import Screen from '@/components/ui/panes/Screen'
+import { useWords } from '@/lib/i18n/words'
+import { resetInputs } from '@/stores/records'
+
+export default function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
+  const { t } = useWords()
+  // The way out when the inputs themselves are what cannot be drawn.
+  const startAfresh = (): void => {
+    resetInputs()
+    resetErrorBoundary()
+  }
+
+  return (
+    <Screen>
+      <Pane>
+        <View className="pt-4 wide:w-1/2 wide:pr-gutter">
+          <Notice tone="error" title={t('crash.title')} body={t('crash.body')} testID="crash">
+            <Button
+              label={t('crash.retry')}
+              onPress={() => resetErrorBoundary()}
+              testID="crash-retry"
+            />
+            <Button
+              kind="outlined"
+              label={t('crash.reset')}
+              onPress={startAfresh}
+              testID="crash-reset"
+            />
+          </Notice>
+        </View>
+      </Pane>
+    </Screen>
+  )
+}
