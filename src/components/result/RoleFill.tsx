@@ -33,9 +33,10 @@ export default function RoleFill({ role }: Props): ReactNode {
   )
 }
 
+// Solid by name: on Android, a border that was dashed stays so when its style is only unset.
 export const ROLE_FRAMES: Record<Role, string> = {
-  data: 'border-data bg-data-tint',
-  parity: 'border-parity bg-parity-tint',
-  mirror: 'border-mirror bg-mirror-tint',
-  unused: 'border-muted bg-field',
+  data: 'border-solid border-data bg-data-tint',
+  parity: 'border-solid border-parity bg-parity-tint',
+  mirror: 'border-solid border-mirror bg-mirror-tint',
+  unused: 'border-solid border-muted bg-field',
 }
