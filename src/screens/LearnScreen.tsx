@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react'
 import Disclaimers from '@/components/learn/Disclaimers'
-import InfoSheet from '@/components/learn/InfoSheet'
+import InfoPane from '@/components/learn/InfoPane'
 import LanguagePicker from '@/components/learn/LanguagePicker'
 import TopicList from '@/components/learn/TopicList'
 import { useInfoPane } from '@/components/learn/useInfoPane'
-import AppText from '@/components/ui/AppText'
 import Card from '@/components/ui/Card'
 import FieldGrid from '@/components/ui/fields/FieldGrid'
 import SelectField from '@/components/ui/fields/SelectField'
@@ -16,7 +15,6 @@ import { languageName } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { usePicker } from '@/lib/input/usePicker'
 import { usePanes } from '@/lib/layout/usePanes'
-import { TOPIC_NAMES } from '@/lib/topics/names'
 import { usePrefsStore } from '@/stores/prefsStore'
 
 export default function LearnScreen(): ReactNode {
@@ -47,14 +45,7 @@ export default function LearnScreen(): ReactNode {
         </Card>
         <Disclaimers />
       </Pane>
-      {topic && (
-        <Pane key={topic} side="second">
-          <AppText role="heading" kind="figure" className="py-1.5">
-            {TOPIC_NAMES[topic]}
-          </AppText>
-          <InfoSheet topic={topic} />
-        </Pane>
-      )}
+      {topic && <InfoPane key={topic} topic={topic} />}
       {shown && <LanguagePicker onClose={close} />}
     </Screen>
   )

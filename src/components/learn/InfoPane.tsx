@@ -1,17 +1,39 @@
-import type { ReactNode } from 'react'
+import { useRef, type ReactNode } from 'react'
+import type { ScrollView } from 'react-native'
 import { TOPIC_NAMES, type Topic } from '@/lib/topics/names'
+import { markPlace, placeIn } from '@/stores/readingStore'
 import BackTitle from '../ui/panes/BackTitle'
 import Pane from '../ui/panes/Pane'
 import InfoSheet from './InfoSheet'
 
 interface Props {
   topic: Topic
-  onBack: () => void
+  /** Absent for the sheet that stands beside Learn's list. */
+  onBack?: () => void
 }
 
+/** A rotation moves the sheet between a screen and a pane, so its place is kept outside it. */
 export default function InfoPane({ topic, onBack }: Props): ReactNode {
+  const scroller = useRef<ScrollView>(null)
+  const height = useRef(0)
+
   return (
-    <Pane header={<BackTitle title={TOPIC_NAMES[topic]} onBack={onBack} />}>
+    <Pane
+      side={onBack ? 'first' : 'second'}
+      header={<BackTitle title={TOPIC_NAMES[topic]} onBack={onBack} />}
+      scrolling={{
+        ref: scroller,
+        onScroll: ({ nativeEvent: { contentOffset, contentSize } }) => {
+          // A scroll that comes with a new height is the layout's doing, not the reader's.
+          if (Math.abs(contentSize.height - height.current) < 1)
+            markPlace(topic, contentOffset.y / contentSize.height)
+        },
+        onContentSizeChange: (_width, newHeight) => {
+          height.current = newHeight
+          scroller.current?.scrollTo({ y: placeIn(topic) * newHeight, animated: false })
+        },
+      }}
+    >
       <InfoSheet topic={topic} />
     </Pane>
   )

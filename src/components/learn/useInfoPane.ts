@@ -5,6 +5,7 @@ import { BackHandler, Platform } from 'react-native'
 import type { StackRoutes, TabRoutes } from '@/lib/layout/routes'
 import { usePanes } from '@/lib/layout/usePanes'
 import type { Topic } from '@/lib/topics/names'
+import { markPlace } from '@/stores/readingStore'
 
 interface InfoPane {
   topic: Topic | undefined
@@ -38,10 +39,11 @@ export function useInfoPane(): InfoPane {
 
   return {
     topic: twoPanes ? topic : undefined,
-    show: (chosen) =>
-      twoPanes
-        ? navigation.setParams({ topic: chosen })
-        : navigation.navigate('info', { topic: chosen, from }),
+    show: (chosen) => {
+      if (chosen !== topic) markPlace(chosen, 0)
+      if (twoPanes) navigation.setParams({ topic: chosen })
+      else navigation.navigate('info', { topic: chosen, from })
+    },
     hide: () => navigation.setParams({ topic: undefined }),
   }
 }

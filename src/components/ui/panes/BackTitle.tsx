@@ -8,7 +8,8 @@ import Spoken from '../Spoken'
 
 interface Props {
   title: string
-  onBack: () => void
+  /** Without it the pane has replaced nothing, so it has no arrow and takes no focus. */
+  onBack?: () => void
 }
 
 export default function BackTitle({ title, onBack }: Props): ReactNode {
@@ -17,9 +18,11 @@ export default function BackTitle({ title, onBack }: Props): ReactNode {
   useEffect(() => moveFocusTo(heading.current), [])
 
   return (
-    <View className="-ml-2.5 mb-1 mt-2 flex-row items-center gap-1">
-      <IconButton icon="back" label={t('action.back')} onPress={onBack} testID="back" />
-      <Spoken ref={heading} role="heading" tabIndex={-1} className="shrink outline-none">
+    <View
+      className={`mb-1 mt-2 min-h-touch flex-row items-center gap-1 ${onBack ? '-ml-2.5' : ''}`}
+    >
+      {onBack && <IconButton icon="back" label={t('action.back')} onPress={onBack} testID="back" />}
+      <Spoken ref={onBack && heading} role="heading" tabIndex={-1} className="shrink outline-none">
         <AppText kind="figure">{title}</AppText>
       </Spoken>
     </View>

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
-import { use, type ReactNode } from 'react'
-import { ScrollView, View } from 'react-native'
+import { use, type ReactNode, type Ref } from 'react'
+import { ScrollView, View, type ScrollViewProps } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SIDE_MARGIN } from '@/lib/layout/metrics'
 import { usePanes } from '@/lib/layout/usePanes'
@@ -10,10 +10,17 @@ interface Props {
   side?: 'first' | 'second' | 'both'
   header?: ReactNode
   dock?: ReactNode
+  scrolling?: ScrollViewProps & { ref: Ref<ScrollView> }
   children: ReactNode
 }
 
-export default function Pane({ side = 'first', header, dock, children }: Props): ReactNode {
+export default function Pane({
+  side = 'first',
+  header,
+  dock,
+  scrolling,
+  children,
+}: Props): ReactNode {
   const { twoPanes, first, second } = usePanes()
   const insets = useSafeAreaInsets()
   const tabBarHeight = use(BottomTabBarHeightContext)
@@ -21,7 +28,7 @@ export default function Pane({ side = 'first', header, dock, children }: Props):
 
   const content = {
     ...{ first, second, both: null }[side],
-    paddingTop: side === 'second' ? 12 : 0,
+    paddingTop: side === 'second' && !header ? 12 : 0,
     paddingBottom: SIDE_MARGIN + (aboveTabBar ? 0 : insets.bottom),
     gap: 8,
   }
@@ -30,11 +37,19 @@ export default function Pane({ side = 'first', header, dock, children }: Props):
   return (
     <View className="flex-1" style={twoPanes && aboveTabBar && { marginBottom: tabBarHeight }}>
       {header && (
-        <View className={side === 'both' ? 'wide:w-1/2' : ''} style={first}>
+        <View
+          className={side === 'both' ? 'wide:w-1/2' : ''}
+          style={side === 'second' ? second : first}
+        >
           {header}
         </View>
       )}
-      <ScrollView tabIndex={0} contentContainerStyle={content}>
+      <ScrollView
+        tabIndex={0}
+        scrollEventThrottle={50}
+        {...scrolling}
+        contentContainerStyle={content}
+      >
         {children}
       </ScrollView>
       {dock && (
