@@ -1,6 +1,7 @@
 import type { GestureResponderEvent } from 'react-native'
 
-const DOUBLE_TAP_MS = 350
+/** From lifting a finger to putting it down again. */
+const DOUBLE_TAP_MS = 375
 const SAME_SPOT = 24
 
 let lastTap = { x: 0, y: 0, liftedAt: -Infinity, repeatable: false }
@@ -39,5 +40,5 @@ export function pressCount(): number {
 
 /** A key or a screen reader presses at no place, or in a browser with a count of 0 clicks. */
 function isTap({ nativeEvent }: GestureResponderEvent): boolean {
-  return nativeEvent.pageX !== undefined && !('detail' in nativeEvent && nativeEvent.detail === 0)
+  return nativeEvent?.pageX !== undefined && !('detail' in nativeEvent && nativeEvent.detail === 0)
 }
