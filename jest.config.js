@@ -6,7 +6,7 @@ function phone(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/tests/app/*.test.tsx'],
+    testMatch: ['<rootDir>/tests/{app,components}/*.test.tsx'],
     moduleNameMapper: {
       '\\.svg$': '<rootDir>/tests/support/svgStandIn.ts',
       '\\.css$': '<rootDir>/tests/support/registerStyles.ts',

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native'
+import { hide } from 'expo-splash-screen'
 import { colorScheme } from 'nativewind'
 import { BackHandler, Platform, ScrollView } from 'react-native'
 import App from '../../App'
@@ -99,15 +100,18 @@ test('classes become native styles, in light and dark', async () => {
   act(() => colorScheme.set('light'))
 })
 
-test('nothing is drawn until the stored inputs are back', async () => {
+test('the launch screen stays until the stored inputs are back', async () => {
   await launch()
+  hide.mockClear()
   const storage = memoryStorage({ classic: classic('RAID6', 12) })
   const { get } = storage
   storage.get = (key) => new Promise((resolve) => setTimeout(() => resolve(get(key)), 500))
   render(<App storage={storage} />)
   await wait(400)
   expect(screen.toJSON()).toBeNull()
+  expect(hide).not.toHaveBeenCalled()
   await wait(100)
+  expect(hide).toHaveBeenCalledTimes(1)
   expect(byId('classic-usable')).toHaveTextContent('80 TB')
 })
 

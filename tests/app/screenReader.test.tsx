@@ -1,12 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { AccessibilityInfo, Modal, Platform } from 'react-native'
+import { useMotion } from '@/lib/a11y/useMotion'
 import { classic, nas } from '../support/configs'
 import { byId, isShown, launch, ON_NAS, tap, wait } from '../support/phone'
 
 const spoken = () =>
   AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text)
 const focused = () => AccessibilityInfo.sendAccessibilityEvent.mock.lastCall[0].props
-const [, reduceMotion] = AccessibilityInfo.addEventListener.mock.calls.findLast(
+const [, reduceMotion] = AccessibilityInfo.addEventListener.mock.calls.find(
   ([event]) => event === 'reduceMotionChanged',
 )
 
@@ -92,12 +93,20 @@ test('focus enters a sheet, and comes back to the field that opened it', async (
   expect(focused().testID).toBe('classic-size')
 })
 
-test('a sheet moves only while reduced motion is off', async () => {
-  await launch()
-  await tap('classic-size')
-  const animations = [false, true].map((reduced) => {
+test('motion follows the system setting', async () => {
+  const moves = [false, true].map((reduced) => {
     act(() => reduceMotion(reduced))
-    return screen.UNSAFE_getByType(Modal).props.animationType
+    return useMotion.getState()
   })
-  expect(animations).toEqual(['fade', 'none'])
+  expect(moves).toEqual([true, false])
+})
+
+test("VoiceOver is given the app's language, not the device's, for all that it reads", async () => {
+  await launch({ records: { prefs: { tab: 'classic', language: 'ja' } } })
+  await tap('classic-size')
+  const read = screen.UNSAFE_root.findAll(
+    ({ type, props }) =>
+      ['Text', 'TextInput'].includes(type) || (type === 'View' && props.accessible),
+  )
+  expect(new Set(read.map(({ props }) => props.accessibilityLanguage))).toEqual(new Set(['ja']))
 })

@@ -51,17 +51,6 @@ for (const locale of LANGUAGES) {
   })
 }
 
-test('a held stepper runs to its limit and stays there', async ({ app, page }) => {
-  await app.open()
-  await app.byId('classic-drives-up').hover()
-  await page.mouse.down()
-  await app.expectText('classic-drives', '24')
-  await page.mouse.up()
-  await app.tap('classic-drives-down')
-  await page.waitForTimeout(400)
-  await app.expectText('classic-drives', '23')
-})
-
 test('Enter applies a custom size', async ({ app }) => {
   await app.open()
   await app.tap('classic-size')

@@ -1,16 +1,11 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { render, screen } from '@testing-library/react-native'
 import { useLocales } from 'expo-localization'
-import { Dimensions } from 'react-native'
 import { restoreAllDrives } from '@/stores/failedDrivesStore'
 import App from '../../App'
 import { memoryStorage } from './memoryStorage'
+import { resize, wait } from './screen'
 
-export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms))
-
-export function resize(width, height, fontScale = 1) {
-  const window = { width, height, fontScale, scale: 2 }
-  return act(async () => Dimensions.set({ window, screen: window }))
-}
+export * from './screen'
 
 /** Starts the whole app, on its real navigators, as a phone would. */
 export async function launch({
@@ -33,13 +28,4 @@ export async function relaunch(options) {
   await launch(options)
 }
 
-export async function tap(...testIDs) {
-  for (const testID of testIDs) {
-    fireEvent.press(screen.getByTestId(testID))
-    await wait()
-  }
-}
-
-export const byId = (testID) => screen.getByTestId(testID)
-export const isShown = (testID) => screen.queryByTestId(testID) !== null
 export const ON_NAS = { tab: 'nas', language: 'system' }

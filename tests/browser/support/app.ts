@@ -20,11 +20,32 @@ export const test = base.extend({
 
 export function appOn(page) {
   const byId = (testID) => page.getByTestId(testID)
+  let lastTap = { x: 0, y: 0, time: 0 }
+
+  /** The middle of a control, once a tap there would not be the second half of a double tap. */
+  async function aimAt(testID) {
+    await byId(testID).click({ trial: true })
+    const { x, y, width, height } = await byId(testID).boundingBox()
+    const aim = { x: x + width / 2, y: y + height / 2 }
+    if (Math.hypot(aim.x - lastTap.x, aim.y - lastTap.y) < 30)
+      await page.waitForTimeout(Math.max(lastTap.time + 390 - Date.now(), 0))
+    return aim
+  }
+
   return {
     byId,
-    expectText: (testID, text) => expect(byId(testID)).toHaveText(text),
+    aimAt,
+    /** A space in a pattern also matches the no-break one before a unit. */
+    expectText: (testID, text) =>
+      expect(byId(testID)).toHaveText(
+        text.source ? new RegExp(text.source.replaceAll(' ', '\\s'), text.flags) : text,
+      ),
     async tap(...testIDs) {
-      for (const testID of testIDs.flatMap((ids) => ids.split(' '))) await byId(testID).click()
+      for (const testID of testIDs.flatMap((ids) => ids.split(' ')).filter(Boolean)) {
+        const aim = await aimAt(testID)
+        await page.mouse.click(aim.x, aim.y)
+        lastTap = { ...aim, time: Date.now() }
+      }
     },
     async open(records = {}) {
       await page.addInitScript((seed) => {
@@ -33,6 +54,8 @@ export function appOn(page) {
           localStorage.setItem(`v1/${name}`, JSON.stringify(record))
       }, Object.entries(records))
       await page.goto('/')
+      // Phones have no scroll anchoring.
+      await page.addStyleTag({ content: '* { overflow-anchor: none }' })
       await byId('tab-classic').waitFor()
     },
     /** A browser has no font scale, so every text style is doubled instead. */

@@ -36,7 +36,7 @@ const STOPS = [
 
 export async function tour(app, atEachStop) {
   for (const [name, taps] of STOPS) {
-    if (taps) await app.tap(taps)
+    await app.tap(taps)
     await atEachStop(name)
   }
 }
