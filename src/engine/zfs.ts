@@ -11,6 +11,7 @@ const DRIVE_ALIGNMENT = 256 * KIB
 const LABEL_BYTES = 4.5 * MIB
 const METASLABS_PER_GROUP = 200
 const METASLAB_RANGE = { min: 512 * MIB, max: 16 * GIB }
+const MOST_METASLABS = 2 ** 17
 const RESERVE_CAP = 128 * GIB
 
 export interface OpenZfsPool {
@@ -52,7 +53,9 @@ function recordDataShare({ width, tolerance: parity }: Geometry): number {
 }
 
 function metaslabBytes(groupBytes: number): number {
-  return clamp(powerOfTwoAbove(groupBytes / METASLABS_PER_GROUP), METASLAB_RANGE)
+  const usual = clamp(powerOfTwoAbove(groupBytes / METASLABS_PER_GROUP), METASLAB_RANGE)
+  const tooMany = Math.floor(groupBytes / usual) > MOST_METASLABS
+  return tooMany ? powerOfTwoAbove(groupBytes / MOST_METASLABS) : usual
 }
 
 function powerOfTwoAbove(value: number): number {
