@@ -11,7 +11,7 @@ export {
   type FailureOutcome,
 } from './classic/failures'
 export { geometryOf, groupCountRange, validGroupCounts, withLevel } from './classic/geometry'
-export { LEVEL_RATINGS, LEVEL_RULES, TOP_RATING } from './classic/levels'
+export { canRebuild, LEVEL_RATINGS, LEVEL_RULES, sparesOf, TOP_RATING } from './classic/levels'
 export { workingOf, type Working } from './classic/working'
 
 export {

@@ -4,6 +4,7 @@ export const PRESET_SIZES_TB = [1, 2, 3, 4, 6, 8, 10, 12, 14, 16, 18, 20, 22, 24
 
 export const SIZE_RANGE_TB: Range = { min: 0.1, max: 100 }
 export const DRIVE_RANGE: Range = { min: 1, max: 24 }
+export const SPARE_RANGE: Range = { min: 0, max: 4 }
 export const BAY_RANGE: Range = { min: 2, max: 30 }
 export const PARITY_RANGE: Range = { min: 1, max: 6 }
 

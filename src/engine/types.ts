@@ -36,6 +36,8 @@ export interface ClassicConfig {
   driveCount: number
   driveSizeTB: number
   groupCount: number
+  /** Hot spares, on top of `driveCount`. Absent means none. */
+  spareCount?: number
 }
 
 export interface Bay {

@@ -159,3 +159,34 @@ test('the working leads from raw space to the OpenZFS figure', () => {
     raidz: { dataShare: 364 / 512, paddedTiB: 41.38, reserveGiB: 117 },
   })
 })
+
+describe('hot spares', () => {
+  test('RAID 5 on 7 × 1.2 TB and a spare is 7.2 TB of 9.6', () => {
+    const config = { ...classic('RAID5', 7, 1.2), spareCount: 1 }
+    expect(calculateClassic(config)).toMatchObject({
+      usableTB: 7.2,
+      rawTB: 9.6,
+      efficiency: 0.75,
+      unusedTB: 1.2,
+    })
+    expect(rolesOf(config)).toBe('ddddddpu')
+  })
+
+  test('change raw space, efficiency and the strip alone, and nothing on RAID 0 or JBOD', () => {
+    const rest = ({ rawTB, efficiency, unusedTB, segments, ...others }) =>
+      JSON.stringify(others).replaceAll(',"spareCount":3', '')
+    for (const config of EVERY_CLASSIC.filter(({ groupCount }) => groupCount <= 4)) {
+      const [without, spared] = [config, { ...config, spareCount: 3 }].map(calculateClassic)
+      const counted = without.valid && !['RAID0', 'JBOD'].includes(config.level)
+      expect(rest(spared)).toBe(rest(without))
+      expect(spared.rawTB - without.rawTB).toBe(counted ? 24 : 0)
+    }
+  })
+
+  test('come through a fix, the safer level and a level that ignores them', () => {
+    const config = { ...classic('RAID5', 4), spareCount: 2 }
+    expect(calculateClassic(config).warnings[0].fixAction.spareCount).toBe(2)
+    expect(calculateClassic({ ...config, driveCount: 2 }).error.fix.spareCount).toBe(2)
+    expect(withLevel(withLevel(config, 'JBOD'), 'RAID5')).toEqual(config)
+  })
+})

@@ -1,5 +1,5 @@
 import { clearBaseline, saveBaseline, useBaselineStore } from '@/stores/baselineStore'
-import { changeClassic, useClassicStore } from '@/stores/classicStore'
+import { changeClassic, classicSetup, useClassicStore } from '@/stores/classicStore'
 import { changeNas, useNasStore } from '@/stores/nasStore'
 import { changePrefs, usePrefsStore } from '@/stores/prefsStore'
 import { connectRecords } from '@/stores/records'
@@ -29,6 +29,15 @@ async function launch(storage) {
 test('the records of format 1 open whole', async () => {
   await launch(memoryStorage(RECORDS))
   expect(states()).toEqual(RECORDS)
+})
+
+test('a record from 1.0.0 has no spares, and a count is stored once it is chosen', async () => {
+  const storage = await launch(memoryStorage(RECORDS))
+  expect(classicSetup.getState().result).toMatchObject({ rawTB: 122.88, unusedTB: 0 })
+  changeClassic({ spareCount: 2 })
+  await settle()
+  await launch(storage)
+  expect(useClassicStore.getState()).toEqual({ ...RECORDS.classic, spareCount: 2 })
 })
 
 test('this release writes format 1', async () => {
@@ -85,6 +94,7 @@ test.each([
   ['classic', { ...RECORDS.classic, driveCount: 4.5 }],
   ['classic', { ...RECORDS.classic, driveSizeTB: 0.09 }],
   ['classic', { ...RECORDS.classic, groupCount: 0 }],
+  ['classic', { ...RECORDS.classic, spareCount: 5 }],
   ['nas', { ...RECORDS.nas, parityCount: 7 }],
   ['nas', { ...RECORDS.nas, bays: RECORDS.nas.bays.slice(1) }],
   ['nas', nas('UNRAID', times(31, 4))],

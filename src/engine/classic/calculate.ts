@@ -4,7 +4,7 @@ import { toGB, toTB } from '../units'
 import { adviseOnRaidzWidth } from '../zfs'
 import { explainInvalid } from './errors'
 import { geometryOf } from './geometry'
-import { LEVEL_RULES } from './levels'
+import { LEVEL_RULES, sparesOf } from './levels'
 import { adviseOnRebuild } from './rebuildRisk'
 
 export function calculateClassic(config: ClassicConfig): ClassicResult {
@@ -15,12 +15,14 @@ export function calculateClassic(config: ClassicConfig): ClassicResult {
   const { raidz } = LEVEL_RULES[config.level]
   const driveGB = toGB(config.driveSizeTB)
   const usableGB = groups * (width - tolerance) * driveGB
+  const spareGB = sparesOf(config) * driveGB
+  const rawGB = groups * width * driveGB + spareGB
 
   return {
-    ...describeCapacity(usableGB, groups * width * driveGB, raidz ? { geometry, driveGB } : null),
+    ...describeCapacity(usableGB, rawGB, raidz ? { geometry, driveGB } : null),
     failuresMin: tolerance,
     failuresMax: groups * tolerance,
-    unusedTB: 0,
+    unusedTB: toTB(spareGB),
     segments: assignRoles(config, geometry),
     warnings: [...adviseOnRebuild(config, geometry), ...(raidz ? adviseOnRaidzWidth(width) : [])],
     valid: true,
@@ -28,7 +30,7 @@ export function calculateClassic(config: ClassicConfig): ClassicResult {
   }
 }
 
-/** Real parity rotates over a group; it is drawn on the group's last drives. */
+/** Real parity rotates over a group; it is drawn on the group's last drives. Spares come last. */
 function assignRoles(config: ClassicConfig, { width, tolerance }: Geometry): Segment[][] {
   const { redundancy } = LEVEL_RULES[config.level]
   const sizeTB = toTB(toGB(config.driveSizeTB))
@@ -36,5 +38,6 @@ function assignRoles(config: ClassicConfig, { width, tolerance }: Geometry): Seg
   for (let drive = 0; drive < config.driveCount; drive++) {
     drives.push([{ role: drive % width < width - tolerance ? 'data' : redundancy, sizeTB }])
   }
+  for (let spare = 0; spare < sparesOf(config); spare++) drives.push([{ role: 'unused', sizeTB }])
   return drives
 }

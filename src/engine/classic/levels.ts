@@ -1,4 +1,4 @@
-import type { Level } from '../types'
+import type { ClassicConfig, Level } from '../types'
 
 export interface LevelRule {
   /** One group of all the drives, mirrored pairs, or as many groups as the user chooses. */
@@ -30,6 +30,15 @@ export const LEVEL_RULES: Record<Level, LevelRule> = {
   Z1: { ...raidz, minWidth: 3, tolerance: 1, safer: 'Z2' },
   Z2: { ...raidz, minWidth: 4, tolerance: 2 },
   Z3: { ...raidz, minWidth: 5, tolerance: 3 },
+}
+
+export function canRebuild(level: Level): boolean {
+  return LEVEL_RULES[level].tolerance !== 0
+}
+
+/** A level that cannot rebuild has no use for spares, and ignores their count. */
+export function sparesOf({ level, spareCount = 0 }: ClassicConfig): number {
+  return canRebuild(level) ? spareCount : 0
 }
 
 export const TOP_RATING = 5

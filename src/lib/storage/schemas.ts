@@ -7,6 +7,7 @@ import {
   PARITY_RANGE,
   ROLES,
   SIZE_RANGE_TB,
+  SPARE_RANGE,
   SYSTEMS,
   type Baseline,
   type ClassicConfig,
@@ -29,6 +30,7 @@ export const classicSchema: z.ZodType<ClassicConfig> = z.object({
   driveCount: within(DRIVE_RANGE).int(),
   driveSizeTB: sizeTB,
   groupCount: within(DRIVE_RANGE).int(),
+  spareCount: within(SPARE_RANGE).int().optional(),
 })
 
 export const nasSchema: z.ZodType<NasConfig> = z.object({
