@@ -12,6 +12,13 @@ export {
 } from './classic/failures'
 export { geometryOf, groupCountRange, validGroupCounts, withLevel } from './classic/geometry'
 export { canRebuild, LEVEL_RATINGS, LEVEL_RULES, sparesOf, TOP_RATING } from './classic/levels'
+export {
+  REBUILD_MB_PER_SECOND,
+  rebuildOf,
+  speedOf,
+  type Rebuild,
+  type Speed,
+} from './classic/speed'
 export { workingOf, type Working } from './classic/working'
 
 export {

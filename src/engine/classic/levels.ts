@@ -43,17 +43,20 @@ export function sparesOf({ level, spareCount = 0 }: ClassicConfig): number {
 
 export const TOP_RATING = 5
 
-/** Relative to the other levels, not benchmarks. */
+/**
+ * Relative, not benchmarks. Speed follows the multiples in speed.ts; availability weighs the failures
+ * always survived, and how much a rebuild reads.
+ */
 export const LEVEL_RATINGS: Record<Level, { speed: number; availability: number }> = {
   RAID0: { speed: 5, availability: 1 },
-  RAID1: { speed: 3, availability: 4 },
+  RAID1: { speed: 2, availability: 4 },
   RAID5: { speed: 3, availability: 3 },
   RAID6: { speed: 2, availability: 4 },
-  RAID10: { speed: 5, availability: 4 },
-  RAID50: { speed: 4, availability: 3 },
-  RAID60: { speed: 3, availability: 4 },
-  JBOD: { speed: 2, availability: 1 },
-  Z1: { speed: 3, availability: 3 },
+  RAID10: { speed: 4, availability: 4 },
+  RAID50: { speed: 3, availability: 3 },
+  RAID60: { speed: 2, availability: 4 },
+  JBOD: { speed: 1, availability: 1 },
+  Z1: { speed: 2, availability: 3 },
   Z2: { speed: 2, availability: 4 },
   Z3: { speed: 2, availability: 5 },
 }

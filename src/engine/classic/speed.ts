@@ -1,0 +1,42 @@
+import type { ClassicConfig, Geometry, Level } from '../types'
+import { toGB, toTB } from '../units'
+import { canRebuild, LEVEL_RULES } from './levels'
+
+export const REBUILD_MB_PER_SECOND = 200
+
+/** Textbook multiples of one drive, with no cache. */
+export interface Speed {
+  reads: number
+  writes: number
+  streaming: number
+}
+
+export interface Rebuild {
+  seconds: number
+  readTB: number
+}
+
+export function speedOf(level: Level, { groups, width, tolerance }: Geometry): Speed {
+  const { raidz, redundancy } = LEVEL_RULES[level]
+  const drives = groups * width
+  const streaming = groups * (width - tolerance)
+  if (level === 'JBOD') return { reads: 1, writes: 1, streaming: 1 }
+  // RAID-Z spreads each block over its whole group, which so seeks as one drive.
+  if (raidz) return { reads: groups, writes: groups, streaming }
+
+  // A small write goes to every copy, or reads and rewrites its block and each parity block.
+  const operations =
+    redundancy === 'mirror' || tolerance === 0 ? tolerance + 1 : 2 * (tolerance + 1)
+  return { reads: drives, writes: drives / operations, streaming }
+}
+
+/** Of one full drive, with no other load. */
+export function rebuildOf(
+  { level, driveSizeTB }: ClassicConfig,
+  { width }: Geometry,
+): Rebuild | null {
+  if (!canRebuild(level)) return null
+  const driveGB = toGB(driveSizeTB)
+  const drivesRead = LEVEL_RULES[level].redundancy === 'mirror' ? 1 : width - 1
+  return { seconds: (driveGB * 1000) / REBUILD_MB_PER_SECOND, readTB: toTB(drivesRead * driveGB) }
+}
