@@ -19,6 +19,7 @@ export {
   type Rebuild,
   type Speed,
 } from './classic/speed'
+export { largestTarget, sizeToTarget } from './classic/target'
 export { workingOf, type Working } from './classic/working'
 
 export {

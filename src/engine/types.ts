@@ -128,6 +128,11 @@ export interface Upgrade {
   gainTB: number
 }
 
+export interface Target {
+  amount: number
+  unit: 'TB' | 'TiB'
+}
+
 export interface Baseline {
   config: NasConfig
   savedAt: string

@@ -3,7 +3,7 @@ import type { ClassicConfig, ClassicResult, Geometry, Segment } from '../types'
 import { toGB, toTB } from '../units'
 import { adviseOnRaidzWidth } from '../zfs'
 import { explainInvalid } from './errors'
-import { geometryOf } from './geometry'
+import { dataDrivesOf, geometryOf } from './geometry'
 import { LEVEL_RULES, sparesOf } from './levels'
 import { adviseOnRebuild } from './rebuildRisk'
 
@@ -14,7 +14,7 @@ export function calculateClassic(config: ClassicConfig): ClassicResult {
   const { groups, width, tolerance } = geometry
   const { raidz } = LEVEL_RULES[config.level]
   const driveGB = toGB(config.driveSizeTB)
-  const usableGB = groups * (width - tolerance) * driveGB
+  const usableGB = dataDrivesOf(geometry) * driveGB
   const spareGB = sparesOf(config) * driveGB
   const rawGB = groups * width * driveGB + spareGB
 

@@ -7,6 +7,10 @@ export function geometryOf(config: ClassicConfig): Geometry | null {
   return arrange(config.level, config.driveCount, config.groupCount)
 }
 
+export function dataDrivesOf({ groups, width, tolerance }: Geometry): number {
+  return groups * (width - tolerance)
+}
+
 /** The values that `groupCount` can take; levels that do not ask for it hold it at 1. */
 export function groupCountRange(level: Level): Range {
   const { grouping, minGroups, minWidth } = LEVEL_RULES[level]

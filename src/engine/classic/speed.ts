@@ -1,5 +1,6 @@
 import type { ClassicConfig, Geometry, Level } from '../types'
 import { toGB, toTB } from '../units'
+import { dataDrivesOf } from './geometry'
 import { canRebuild, LEVEL_RULES } from './levels'
 
 export const REBUILD_MB_PER_SECOND = 200
@@ -16,10 +17,11 @@ export interface Rebuild {
   readTB: number
 }
 
-export function speedOf(level: Level, { groups, width, tolerance }: Geometry): Speed {
+export function speedOf(level: Level, geometry: Geometry): Speed {
+  const { groups, width, tolerance } = geometry
   const { raidz, redundancy } = LEVEL_RULES[level]
   const drives = groups * width
-  const streaming = groups * (width - tolerance)
+  const streaming = dataDrivesOf(geometry)
   if (level === 'JBOD') return { reads: 1, writes: 1, streaming: 1 }
   // RAID-Z spreads each block over its whole group, which so seeks as one drive.
   if (raidz) return { reads: groups, writes: groups, streaming }

@@ -1,0 +1,79 @@
+import { countsIn, DRIVE_RANGE } from '../limits'
+import type { ClassicConfig, Geometry, Level, Target } from '../types'
+import { BYTES_PER_GB, toGB, toRoundedTiB, toTB } from '../units'
+import { modelOpenZfsPool, WIDEST_ADVISED_RAIDZ } from '../zfs'
+import { dataDrivesOf, geometryOf, validGroupCounts } from './geometry'
+import { LEVEL_RULES } from './levels'
+
+interface Split {
+  driveCount: number
+  groupCount: number
+  geometry: Geometry
+}
+
+/** For each size that is worth buying, the setup with the fewest drives that meets the target. */
+export function sizeToTarget(
+  config: ClassicConfig,
+  target: Target,
+  sizesTB: number[],
+): ClassicConfig[] {
+  const splits = advisedSplits(config)
+  const setups: ClassicConfig[] = []
+  let fewestSoFar = Infinity
+
+  for (const driveSizeTB of [...new Set(sizesTB)].sort((a, b) => a - b)) {
+    const split = leanestSplit(config.level, splits, toGB(driveSizeTB), target)
+    if (!split) continue
+    const { driveCount, groupCount } = split
+    if (driveCount < fewestSoFar || driveSizeTB === config.driveSizeTB) {
+      setups.push({ ...config, driveSizeTB, driveCount, groupCount })
+    }
+    fewestSoFar = Math.min(fewestSoFar, driveCount)
+  }
+  return setups.sort((a, b) => a.driveCount - b.driveCount || a.driveSizeTB - b.driveSizeTB)
+}
+
+/** The largest target that `sizeToTarget` can meet with drives of one size. */
+export function largestTarget(config: ClassicConfig, unit: Target['unit'], sizeTB: number): number {
+  const spaces = advisedSplits(config).map(({ geometry }) =>
+    spaceOf(config.level, geometry, toGB(sizeTB), unit),
+  )
+  return Math.max(...spaces)
+}
+
+/** Fewest drives first, then fewest groups. */
+function advisedSplits(config: ClassicConfig): Split[] {
+  const widest = LEVEL_RULES[config.level].raidz ? WIDEST_ADVISED_RAIDZ : DRIVE_RANGE.max
+  return countsIn(DRIVE_RANGE).flatMap((driveCount) =>
+    validGroupCounts(config.level, driveCount).flatMap((groupCount) => {
+      const geometry = geometryOf({ ...config, driveCount, groupCount })
+      return geometry && geometry.width <= widest ? { driveCount, groupCount, geometry } : []
+    }),
+  )
+}
+
+/** Of the splits with the fewest drives that meet the target, the one with the most space. */
+function leanestSplit(
+  level: Level,
+  splits: Split[],
+  driveGB: number,
+  target: Target,
+): Split | null {
+  let best: Split | null = null
+  let bestSpace = 0
+  for (const split of splits) {
+    if (best && split.driveCount > best.driveCount) break
+    const space = spaceOf(level, split.geometry, driveGB, target.unit)
+    if (space >= target.amount && space > bestSpace) [best, bestSpace] = [split, space]
+  }
+  return best
+}
+
+function spaceOf(level: Level, geometry: Geometry, driveGB: number, unit: Target['unit']): number {
+  const usableGB = dataDrivesOf(geometry) * driveGB
+  if (unit === 'TB') return toTB(usableGB)
+  const bytes = LEVEL_RULES[level].raidz
+    ? modelOpenZfsPool(geometry, driveGB * BYTES_PER_GB).reportedBytes
+    : usableGB * BYTES_PER_GB
+  return toRoundedTiB(bytes)
+}
