@@ -5,6 +5,7 @@ import {
   differenceFrom,
   drivesBeyond,
   findBiggestUpgrade,
+  realLimitOf,
   withBayCount,
 } from '@/engine'
 import { nas, sizesOf, times } from '../support/configs'
@@ -132,3 +133,21 @@ test('a difference is exact, and absent while the setup is invalid', () => {
   expect(differenceFrom(b, a).usableTB).toBe(-0.2)
   expect(differenceFrom(a, calculateNas(nas('SHR2', [4, 4])))).toBeNull()
 })
+
+test.each([
+  [nas('SHR2', [4, 8, 8, 8]), { code: 'THREE_DRIVE_LAYER', drives: 4, usableTB: 8 }],
+  [nas('SHR2', [2, 10, 4, null, 7, 12]), { code: 'THREE_DRIVE_LAYER', drives: 4, usableTB: 10 }],
+  [nas('SHR2', [4, 4, 8, 8]), null],
+  [nas('SHR2', [4, 8, 8, 8, 8]), null],
+  [nas('SHR2', [8, 8, 8]), null],
+  [nas('SHR', [4, 8, 8, 8]), null],
+  [nas('SYN_RAID1', [2, 6, 6, 6, 8]), { code: 'TOO_MANY_MIRRORS', drives: 4, usableTB: 6 }],
+  [nas('SYN_RAID1', [4, 4, null, 4, 4]), null],
+  [
+    nas('UNRAID', [2, ...times(29, 10)]),
+    { code: 'TOO_MANY_DATA_DRIVES', drives: 28, usableTB: 280 },
+  ],
+  [nas('UNRAID', times(30, 10), 2), null],
+  [nas('UNRAID', times(29, 10)), null],
+  [nas('SNAPRAID', times(30, 10)), null],
+])("the real product's limit (%#)", (config, limit) => expect(realLimitOf(config)).toEqual(limit))

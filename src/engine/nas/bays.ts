@@ -1,4 +1,5 @@
 import type { Bay, Drive } from '../types'
+import { toGB } from '../units'
 
 const FIRST_DRIVE_TB = 4
 
@@ -8,6 +9,13 @@ export function baysOf(sizesTB: (number | null)[]): Bay[] {
 
 export function drivesIn(bays: Bay[]): Drive[] {
   return bays.filter((bay): bay is Drive => bay.sizeTB !== null)
+}
+
+/** In GB. */
+export function sizesLargestFirst(bays: Bay[]): number[] {
+  return drivesIn(bays)
+    .map((drive) => toGB(drive.sizeTB))
+    .sort((a, b) => b - a)
 }
 
 export function withBaySize(bays: Bay[], index: number, sizeTB: number | null): Bay[] {

@@ -1,7 +1,7 @@
 import { PRESET_SIZES_TB } from '../limits'
 import type { Bay, NasConfig, Upgrade } from '../types'
 import { toGB, toTB } from '../units'
-import { drivesIn } from './bays'
+import { sizesLargestFirst } from './bays'
 import { findNasError } from './errors'
 import { usableGBOf } from './systems'
 
@@ -11,9 +11,7 @@ const LARGEST_PRESET_TB = Math.max(...PRESET_SIZES_TB)
 export function findBiggestUpgrade(config: NasConfig): Upgrade | null {
   if (findNasError(config)) return null
 
-  const sizesGB = drivesIn(config.bays)
-    .map((drive) => toGB(drive.sizeTB))
-    .sort((a, b) => b - a)
+  const sizesGB = sizesLargestFirst(config.bays)
   const usableGB = usableGBOf(config, sizesGB)
   const gainGB = (bay: Bay, newSizeTB: number): number =>
     newSizeTB > (bay.sizeTB ?? 0)
