@@ -6,7 +6,7 @@ import RatingsCard from '../result/RatingsCard'
 import ResultCard from '../result/ResultCard'
 import WideRaidzNotice from '../result/WideRaidzNotice'
 import ClassicErrorNotice from './ClassicErrorNotice'
-import DriveStrip from './DriveStrip'
+import DriveStrip from './strip/DriveStrip'
 import RebuildNotice from './RebuildNotice'
 
 export default function ClassicResults(): ReactNode {

@@ -4,7 +4,7 @@ import type { Segment } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { CARD_INSET } from '@/lib/layout/metrics'
 import { usePanes } from '@/lib/layout/usePanes'
-import AppText from '../ui/AppText'
+import AppText from '../../ui/AppText'
 import DriveTile from './DriveTile'
 
 const TILE_WIDTH = 48

@@ -4,9 +4,9 @@ import type { FailureOutcome } from '@/engine'
 import { arrayStatus } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { restoreAllDrives } from '@/stores/failedDrivesStore'
-import AppText from '../ui/AppText'
-import Badge from '../ui/Badge'
-import Touchable from '../ui/Touchable'
+import AppText from '../../ui/AppText'
+import Badge from '../../ui/Badge'
+import Touchable from '../../ui/Touchable'
 
 interface Props {
   outcome: FailureOutcome | null

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { survivalOdds, type Geometry } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import AppText from '../ui/AppText'
+import AppText from '../../ui/AppText'
 import OddsRow from './OddsRow'
 
 const MOST_IN_ONE_COLUMN = 3

@@ -2,9 +2,9 @@ import { memo, type ReactNode } from 'react'
 import type { Segment } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { toggleDrive, useFailedDrivesStore } from '@/stores/failedDrivesStore'
-import RoleFill, { ROLE_FRAMES } from '../result/RoleFill'
-import AppText from '../ui/AppText'
-import Touchable from '../ui/Touchable'
+import RoleFill, { ROLE_FRAMES } from '../../result/RoleFill'
+import AppText from '../../ui/AppText'
+import Touchable from '../../ui/Touchable'
 
 interface Props extends Segment {
   /** Counted from 0 across groups. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
-import AppText from '../ui/AppText'
-import Spoken from '../ui/Spoken'
+import AppText from '../../ui/AppText'
+import Spoken from '../../ui/Spoken'
 
 interface Props {
   failures: number
