@@ -48,7 +48,7 @@ export default {
   // React Native's web build has its own reset.
   corePlugins: { preflight: false },
   theme: {
-    screens: { wide: `${TWO_PANE_WIDTH}px` },
+    screens: { roomy: '380px', wide: `${TWO_PANE_WIDTH}px` },
     colors: {
       transparent: 'transparent',
       ...Object.fromEntries(Object.keys(PALETTES.light).map((token) => [token, `var(--${token})`])),

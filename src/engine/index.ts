@@ -11,7 +11,14 @@ export {
   type FailureOutcome,
 } from './classic/failures'
 export { geometryOf, groupCountRange, validGroupCounts, withLevel } from './classic/geometry'
-export { canRebuild, LEVEL_RATINGS, LEVEL_RULES, sparesOf, TOP_RATING } from './classic/levels'
+export {
+  canRebuild,
+  hasGroups,
+  LEVEL_RATINGS,
+  LEVEL_RULES,
+  sparesOf,
+  TOP_RATING,
+} from './classic/levels'
 export {
   REBUILD_MB_PER_SECOND,
   rebuildOf,

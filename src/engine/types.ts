@@ -62,7 +62,6 @@ export interface Segment {
 
 export interface RebuildRiskWarning {
   code: 'REBUILD_RISK'
-  readTB: number
   saferLevel: Level
   /** The fewest drives, from the current count up, that the safer level can use. */
   saferDriveCount: number

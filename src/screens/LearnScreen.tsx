@@ -37,7 +37,7 @@ export default function LearnScreen(): ReactNode {
             <SelectField
               label={t('learn.language')}
               value={languageName(words, language)}
-              fullRow
+              share={100}
               onOpen={(opener) => open('language', opener)}
               testID="learn-language"
             />

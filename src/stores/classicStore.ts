@@ -4,7 +4,7 @@ import {
   clamp,
   DRIVE_RANGE,
   geometryOf,
-  groupCountRange,
+  hasGroups,
   withLevel,
   workingOf,
   type ClassicConfig,
@@ -29,15 +29,28 @@ export function changeClassic(changes: Partial<ClassicConfig>): void {
   change(useClassicStore, changes)
 }
 
+/** What the user last chose, which a look at another level must not change. Never stored. */
+let chosenGroups = 1
+
+/** Takes the current group count as the user's choice. */
+export function adoptGroups(): void {
+  chosenGroups = useClassicStore.getState().groupCount
+}
+
+/** A split, a fix or a target's row: under a level that has groups, each is a choice of them. */
+export function chooseSetup(changes: Partial<ClassicConfig>): void {
+  changeClassic(changes)
+  if (hasGroups(useClassicStore.getState().level)) adoptGroups()
+}
+
+export function setupAtLevel(level: Level): ClassicConfig {
+  return withLevel({ ...useClassicStore.getState(), groupCount: chosenGroups }, level)
+}
+
 export function pickLevel(level: Level): void {
-  changeClassic(withLevel(useClassicStore.getState(), level))
+  changeClassic(setupAtLevel(level))
 }
 
 export function stepDrives(by: number): void {
   changeClassic({ driveCount: clamp(useClassicStore.getState().driveCount + by, DRIVE_RANGE) })
-}
-
-export function stepGroups(by: number): void {
-  const { level, groupCount } = useClassicStore.getState()
-  changeClassic({ groupCount: clamp(groupCount + by, groupCountRange(level)) })
 }

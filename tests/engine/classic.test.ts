@@ -34,7 +34,7 @@ describe('acceptance', () => {
       openZfsTiB: null,
       failuresMin: 1,
       failuresMax: 1,
-      warnings: [{ code: 'REBUILD_RISK', readTB: 24 }],
+      warnings: [{ code: 'REBUILD_RISK', saferLevel: 'RAID6' }],
     })
   })
 

@@ -13,7 +13,7 @@ export const ACCEPTANCE = {
       'classic-efficiency': /^75%$/,
       'classic-tib': /^21\.83 TiB/,
       'classic-failures': /^1, any drive$/,
-      'rebuild-risk': /reads up to 24 TB/,
+      'rebuild-risk': /another failure or a read error loses data/,
     },
   ],
   '2: the safer level': [

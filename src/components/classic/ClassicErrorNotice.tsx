@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
-import { LEVEL_RULES, type ClassicConfig, type ClassicError } from '@/engine'
-import { classicReason } from '@/lib/i18n/phrases'
+import { hasGroups, type ClassicConfig, type ClassicError } from '@/engine'
+import { classicReason, splitName } from '@/lib/i18n/phrases'
 import { useWords, type Words } from '@/lib/i18n/words'
-import { changeClassic } from '@/stores/classicStore'
+import { chooseSetup } from '@/stores/classicStore'
 import Button from '../ui/Button'
 import Notice from '../ui/Notice'
 
@@ -15,7 +15,7 @@ export default function ClassicErrorNotice({ config, error }: Props): ReactNode 
   const words = useWords()
   const { driveCount, groupCount } = config
   const body =
-    LEVEL_RULES[config.level].grouping === 'chosen' && groupCount > 1
+    hasGroups(config.level) && groupCount > 1
       ? words.t('have.drivesAndGroups', { drives: driveCount, groups: groupCount })
       : words.t('have.drives', { count: driveCount })
 
@@ -28,7 +28,7 @@ export default function ClassicErrorNotice({ config, error }: Props): ReactNode 
     >
       <Button
         label={describeFix(words, config, error.fix)}
-        onPress={() => changeClassic(error.fix)}
+        onPress={() => chooseSetup(error.fix)}
         testID="classic-fix"
       />
     </Notice>
@@ -39,5 +39,5 @@ function describeFix({ t }: Words, config: ClassicConfig, fix: ClassicConfig): s
   const { driveCount: count, groupCount: groups } = fix
   if (count === config.driveCount) return t('fix.groups', { count: groups })
   if (groups === config.groupCount) return t('fix.drives', { count })
-  return t('fix.both', { count, groups, width: count / groups })
+  return t('fix.both', { count, split: splitName(fix) })
 }

@@ -1,49 +1,61 @@
 import type { ReactNode } from 'react'
-import { DRIVE_RANGE, groupCountRange, LEVEL_RULES } from '@/engine'
+import { DRIVE_RANGE, hasGroups } from '@/engine'
+import { splitName } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import type { OpenPicker } from '@/lib/input/usePicker'
 import { TOPIC_NAMES } from '@/lib/topics/names'
-import { stepDrives, stepGroups, useClassicStore } from '@/stores/classicStore'
+import { stepDrives, useClassicStore } from '@/stores/classicStore'
 import FieldGrid from '../ui/fields/FieldGrid'
 import SelectField from '../ui/fields/SelectField'
 import Stepper from '../ui/fields/Stepper'
 import type { ClassicPickerName } from './ClassicPicker'
 
+/** Percent of a row. Groups and spares share `rest`, so the stepper never moves. */
+const TWO_ROWS = { level: 50, size: 50, drives: 50, rest: 50 }
+const ONE_ROW = { level: 21, size: 21, drives: 26, rest: 32 }
+
 interface Props {
+  oneRow?: boolean
   onOpen: OpenPicker<ClassicPickerName>
 }
 
-export default function ClassicInputs({ onOpen }: Props): ReactNode {
+export default function ClassicInputs({ oneRow, onOpen }: Props): ReactNode {
   const { t, tb } = useWords()
-  const { level, driveSizeTB, driveCount, groupCount } = useClassicStore()
+  const config = useClassicStore()
+  const { level, driveSizeTB, driveCount } = config
+  const shares = oneRow ? ONE_ROW : TWO_ROWS
+  const grouped = hasGroups(level)
+
   return (
-    <FieldGrid>
+    <FieldGrid blank={grouped ? 0 : shares.rest}>
       <SelectField
         label={t('field.level')}
+        share={shares.level}
         value={TOPIC_NAMES[level]}
         onOpen={(opener) => onOpen('level', opener)}
         testID="classic-level"
       />
       <SelectField
         label={t('field.size')}
+        share={shares.size}
         value={tb(driveSizeTB)}
         onOpen={(opener) => onOpen('size', opener)}
         testID="classic-size"
       />
       <Stepper
         label={t('field.drives')}
+        share={shares.drives}
         value={driveCount}
         range={DRIVE_RANGE}
         onStep={stepDrives}
         onOpen={(opener) => onOpen('drives', opener)}
         testID="classic-drives"
       />
-      {LEVEL_RULES[level].grouping === 'chosen' && (
-        <Stepper
+      {grouped && (
+        <SelectField
           label={t('field.groups')}
-          value={groupCount}
-          range={groupCountRange(level)}
-          onStep={stepGroups}
+          share={shares.rest}
+          value={splitName(config)}
           onOpen={(opener) => onOpen('groups', opener)}
           testID="classic-groups"
         />

@@ -29,7 +29,7 @@ export default function ClassicResults(): ReactNode {
       )}
       {result.warnings.map((warning) =>
         warning.code === 'REBUILD_RISK' ? (
-          <RebuildNotice key={warning.code} risk={warning} />
+          <RebuildNotice key={warning.code} risk={warning} groupCount={geometry?.groups ?? 1} />
         ) : (
           <WideRaidzNotice key={warning.code} width={warning.width} />
         ),

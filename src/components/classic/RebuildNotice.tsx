@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { calculateClassic, type RebuildRiskWarning } from '@/engine'
+import { splitName } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
 import { changeClassic } from '@/stores/classicStore'
@@ -9,23 +10,28 @@ import Notice from '../ui/Notice'
 
 interface Props {
   risk: RebuildRiskWarning
+  /** The current count, so that the button can say when it changes it. */
+  groupCount: number
 }
 
-export default function RebuildNotice({ risk }: Props): ReactNode {
+export default function RebuildNotice({ risk, groupCount }: Props): ReactNode {
   const { t, tb } = useWords()
-  const { readTB, saferLevel, saferDriveCount, fixAction: safer } = risk
+  const { saferLevel, saferDriveCount, fixAction: safer } = risk
   const level = TOPIC_NAMES[saferLevel]
 
   return (
     <Notice
       tone="caution"
       title={t('rebuild.title')}
-      body={t('rebuild.reads', { size: tb(readTB) })}
+      body={t(groupCount > 1 ? 'rebuild.bodyInGroup' : 'rebuild.body')}
       testID="rebuild-risk"
     >
       {safer ? (
         <Button
-          label={t('rebuild.switch', { level, usable: tb(calculateClassic(safer).usableTB) })}
+          label={t(
+            safer.groupCount === groupCount ? 'rebuild.switch' : 'rebuild.switchAndRegroup',
+            { level, split: splitName(safer), usable: tb(calculateClassic(safer).usableTB) },
+          )}
           onPress={() => changeClassic(safer)}
           testID="classic-safer"
         />

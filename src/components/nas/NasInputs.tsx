@@ -25,11 +25,11 @@ export default function NasInputs({ onOpen }: Props): ReactNode {
 
   return (
     <Card>
-      <FieldGrid>
+      <FieldGrid blank={parityRange ? 0 : 50}>
         <SelectField
           label={t('field.system')}
           value={TOPIC_NAMES[system]}
-          fullRow
+          share={100}
           onOpen={(opener) => onOpen('system', opener)}
           testID="nas-system"
         />

@@ -24,7 +24,7 @@ export function calculateClassic(config: ClassicConfig): ClassicResult {
     failuresMax: groups * tolerance,
     unusedTB: toTB(spareGB),
     segments: assignRoles(config, geometry),
-    warnings: [...adviseOnRebuild(config, geometry), ...(raidz ? adviseOnRaidzWidth(width) : [])],
+    warnings: [...adviseOnRebuild(config), ...(raidz ? adviseOnRaidzWidth(width) : [])],
     valid: true,
     error: null,
   }

@@ -32,6 +32,11 @@ export const LEVEL_RULES: Record<Level, LevelRule> = {
   Z3: { ...raidz, minWidth: 5, tolerance: 3 },
 }
 
+/** Whether the user chooses the number of groups. */
+export function hasGroups(level: Level): boolean {
+  return LEVEL_RULES[level].grouping === 'chosen'
+}
+
 export function canRebuild(level: Level): boolean {
   return LEVEL_RULES[level].tolerance !== 0
 }

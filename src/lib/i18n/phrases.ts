@@ -71,3 +71,8 @@ export function toleranceNote(
   if (max === 0) return t(keepsOthers ? 'tolerance.JBOD' : 'tolerance.RAID0')
   return min === max ? t('tolerance.any', { count: min }) : t('tolerance.depends', { min, max })
 }
+
+/** Groups × drives in each. */
+export function splitName({ driveCount, groupCount }: ClassicConfig): string {
+  return `${groupCount} × ${driveCount % groupCount === 0 ? driveCount / groupCount : '?'}`
+}

@@ -1,16 +1,31 @@
 import type { ReactNode } from 'react'
-import { countsIn, DRIVE_RANGE } from '@/engine'
+import { calculateClassic, countsIn, DRIVE_RANGE } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
+import { TOPIC_NAMES } from '@/lib/topics/names'
 import { changeClassic } from '@/stores/classicStore'
 import Select from '../../ui/sheet/Select'
 import type { PickerProps } from './props'
 
 export default function DrivesPicker({ config, onClose }: PickerProps): ReactNode {
-  const { t } = useWords()
+  const { t, number, tb } = useWords()
+  const options = countsIn(DRIVE_RANGE).map((driveCount) => {
+    const { valid, usableTB } = calculateClassic({ ...config, driveCount })
+    return {
+      value: driveCount,
+      name: String(driveCount),
+      figure: valid ? number(usableTB) : null,
+      spoken: `${driveCount}: ${valid ? tb(usableTB) : t('result.none')}`,
+    }
+  })
+
   return (
     <Select
       title={t('field.drives')}
-      options={countsIn(DRIVE_RANGE).map((value) => ({ value, name: String(value) }))}
+      subtitle={t('picker.usableKey', {
+        level: TOPIC_NAMES[config.level],
+        size: tb(config.driveSizeTB),
+      })}
+      options={options}
       chosen={config.driveCount}
       columns={6}
       onPick={(driveCount) => changeClassic({ driveCount })}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 import { calculateClassic, validGroupCounts } from '@/engine'
-import { failuresTolerated } from '@/lib/i18n/phrases'
+import { failuresTolerated, splitName } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
-import { changeClassic } from '@/stores/classicStore'
+import { chooseSetup } from '@/stores/classicStore'
 import AppText from '../../ui/AppText'
 import Select from '../../ui/sheet/Select'
 import type { PickerProps } from './props'
@@ -16,7 +16,7 @@ export default function GroupsPicker({ config, onClose }: PickerProps): ReactNod
     const result = calculateClassic({ ...config, groupCount })
     return {
       value: groupCount,
-      name: `${groupCount} × ${driveCount / groupCount}`,
+      name: splitName({ ...config, groupCount }),
       detail: failuresTolerated(words, result),
       figure: tb(result.usableTB),
     }
@@ -35,7 +35,7 @@ export default function GroupsPicker({ config, onClose }: PickerProps): ReactNod
       }
       options={options}
       chosen={config.groupCount}
-      onPick={(groupCount) => changeClassic({ groupCount })}
+      onPick={(groupCount) => chooseSetup({ groupCount })}
       onClose={onClose}
     />
   )

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
-import { calculateClassic, LEVELS, withLevel } from '@/engine'
+import { calculateClassic, LEVELS } from '@/engine'
 import type { ClassicConfig, Level } from '@/engine'
 import { classicReason, failuresTolerated } from '@/lib/i18n/phrases'
 import { useWords, type Words } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
-import { pickLevel } from '@/stores/classicStore'
+import { pickLevel, setupAtLevel } from '@/stores/classicStore'
 import type { Option } from '../../ui/sheet/option'
 import Select from '../../ui/sheet/Select'
 import type { PickerProps } from './props'
@@ -17,7 +17,7 @@ export default function LevelPicker({ config, onClose }: PickerProps): ReactNode
     <Select
       title={t('field.level')}
       subtitle={t('picker.withDrives', { drives: config.driveCount, size: tb(config.driveSizeTB) })}
-      options={LEVELS.map((level) => describe(words, withLevel(config, level)))}
+      options={LEVELS.map((level) => describe(words, setupAtLevel(level)))}
       chosen={config.level}
       onPick={pickLevel}
       onClose={onClose}

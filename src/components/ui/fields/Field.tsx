@@ -2,16 +2,20 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import AppText from '../AppText'
 
-interface Props {
+export interface FieldProps {
   label: string
-  fullRow?: boolean
+  /** The least share of a FieldGrid's row, in percent. Large text takes more. */
+  share?: number
+}
+
+interface Props extends FieldProps {
   children: ReactNode
 }
 
-/** Half a row of a FieldGrid, or more when large text needs it. The control speaks the label. */
-export default function Field({ label, fullRow, children }: Props): ReactNode {
+/** The control speaks the label. */
+export default function Field({ label, share = 50, children }: Props): ReactNode {
   return (
-    <View className={`max-w-full grow gap-1 px-1 pb-1.5 ${fullRow ? 'min-w-full' : 'min-w-[50%]'}`}>
+    <View className="max-w-full grow gap-1 px-1 pb-1.5" style={{ minWidth: `${share}%` }}>
       <AppText aria-hidden kind="caption">
         {label}
       </AppText>

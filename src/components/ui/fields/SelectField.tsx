@@ -1,36 +1,49 @@
 import { useRef, type ReactNode } from 'react'
-import { type View } from 'react-native'
+import type { View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
 import type { Opener } from '@/lib/input/usePicker'
 import AppText from '../AppText'
-import Icon from '../Icon'
+import Icon, { type IconName } from '../Icon'
 import Touchable from '../Touchable'
-import Field from './Field'
+import Field, { type FieldProps } from './Field'
 
-interface Props {
-  label: string
+interface Props extends FieldProps {
   value: string
-  fullRow?: boolean
+  icon?: IconName
+  /** For a quarter of a row on the smallest phones. */
+  narrow?: boolean
   onOpen: (opener: Opener) => void
   testID: string
 }
 
-export default function SelectField({ label, value, fullRow, onOpen, testID }: Props): ReactNode {
+export default function SelectField({
+  label,
+  share,
+  value,
+  icon,
+  narrow,
+  onOpen,
+  testID,
+}: Props): ReactNode {
   const { t } = useWords()
   const field = useRef<View>(null)
   return (
-    <Field label={label} fullRow={fullRow}>
+    <Field label={label} share={share}>
       <Touchable
         ref={field}
         aria-label={t('field.spoken', { label, value })}
         onPress={() => onOpen(field)}
         testID={testID}
-        className="min-h-[46px] flex-row items-center justify-between gap-1 rounded-field border border-border bg-field pl-3 pr-2"
+        className={`min-h-[46px] flex-row items-center rounded-field border border-border bg-field ${narrow ? 'pl-1.5 pr-0.5 roomy:pl-2.5 roomy:pr-1.5' : 'gap-2 pl-3 pr-2'}`}
       >
-        <AppText kind="value" className="shrink">
+        {icon && <Icon name={icon} color="accent" />}
+        <AppText
+          kind="value"
+          className={`shrink grow ${narrow ? 'text-[13px] roomy:text-[15px]' : ''}`}
+        >
           {value}
         </AppText>
-        <Icon name="down" color="secondary" />
+        <Icon name="down" color="secondary" size={narrow ? 16 : 20} />
       </Touchable>
     </Field>
   )

@@ -4,16 +4,16 @@ import type { Range } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import type { Opener } from '@/lib/input/usePicker'
 import AppText from '../AppText'
+import Icon from '../Icon'
 import Spoken from '../Spoken'
 import Touchable from '../Touchable'
-import Field from './Field'
+import Field, { type FieldProps } from './Field'
 import StepButton from './StepButton'
 
 const IS_WEB = Platform.OS === 'web'
-const VALUE_BOX = 'min-w-touch grow items-center justify-center'
+const VALUE_BOX = 'min-w-touch grow flex-row items-center gap-0.5 justify-center'
 
-interface Props {
-  label: string
+interface Props extends FieldProps {
   value: number
   range: Range
   onStep: (by: 1 | -1) => void
@@ -24,7 +24,7 @@ interface Props {
 }
 
 export default function Stepper(props: Props): ReactNode {
-  const { label, value, range, onStep, onOpen, repeatsDown = true, testID } = props
+  const { label, share, value, range, onStep, onOpen, repeatsDown = true, testID } = props
   const { t } = useWords()
   const opener = useRef<View>(null)
 
@@ -51,7 +51,7 @@ export default function Stepper(props: Props): ReactNode {
   const valueText = <AppText kind="value">{value}</AppText>
 
   return (
-    <Field label={label}>
+    <Field label={label} share={share}>
       <Spoken
         ref={IS_WEB ? undefined : opener}
         aria-label={label}
@@ -75,6 +75,7 @@ export default function Stepper(props: Props): ReactNode {
             className={`${VALUE_BOX} border-x border-border`}
           >
             {valueText}
+            <Icon name="down" color="secondary" size={16} />
           </Touchable>
         ) : (
           <View testID={testID} className={VALUE_BOX}>

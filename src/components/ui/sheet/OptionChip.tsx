@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { choiceState } from '@/lib/a11y/states'
+import { NO_FIGURE } from '@/lib/i18n/words'
 import AppText from '../AppText'
 import Touchable from '../Touchable'
 import type { OptionProps } from './option'
@@ -14,18 +15,28 @@ interface Props extends OptionProps {
 }
 
 export default function OptionChip(props: Props): ReactNode {
-  const { name, chosen, columns, onPress, onLayout, testID } = props
+  const { name, figure, spoken, chosen, columns, onPress, onLayout, testID } = props
+  const box = chosen
+    ? 'border-accent bg-accent'
+    : `border-border ${figure === null ? 'bg-card' : 'bg-field'}`
+  const color = chosen ? 'text-on-accent' : figure === null ? 'text-muted' : ''
   return (
     <Touchable
       {...choiceState(chosen)}
+      aria-label={spoken}
       onPress={onPress}
       onLayout={onLayout}
       testID={testID}
-      className={`m-[0.6%] min-h-[46px] items-center justify-center rounded-field border ${WIDTHS[columns]} ${chosen ? 'border-accent bg-accent' : 'border-border bg-field'}`}
+      className={`m-[0.6%] min-h-[46px] items-center justify-center rounded-field border ${WIDTHS[columns]} ${box}`}
     >
-      <AppText kind="value" className={chosen ? 'text-on-accent' : ''}>
+      <AppText kind="value" className={color}>
         {name}
       </AppText>
+      {figure !== undefined && (
+        <AppText kind="tiny" className={color}>
+          {figure ?? NO_FIGURE}
+        </AppText>
+      )}
     </Touchable>
   )
 }

@@ -6,6 +6,8 @@ export interface Choice {
   detail?: string
   /** Null marks a choice that has no figure because it cannot run. */
   figure?: string | null
+  /** In place of the text, where that alone would not make sense aloud. */
+  spoken?: string
 }
 
 export interface Option<Value> extends Choice {
