@@ -38,8 +38,8 @@ const TEXT_STYLES = {
 
 const WEB_STYLES = {
   ':root': { colorScheme: 'light dark', background: 'var(--page)' },
-  // Phones detach a hidden tab. This takes it out of a browser's focus order and keeps its layout.
-  '[aria-hidden=true] .screen': { contentVisibility: 'hidden' },
+  // Takes a hidden tab or card out of a browser's focus order and keeps its layout.
+  '[aria-hidden=true] .screen, .stowed': { contentVisibility: 'hidden' },
 }
 
 export default {

@@ -4,6 +4,7 @@ export { toGB, toTB } from './units'
 export { WIDEST_ADVISED_RAIDZ, ZFS_RESERVE_DIVISOR } from './zfs'
 
 export { calculateClassic } from './classic/calculate'
+export { nearestValid } from './classic/errors'
 export {
   assessFailures,
   keepsOtherDrives,
@@ -27,7 +28,7 @@ export {
   type Speed,
 } from './classic/speed'
 export { largestTarget, sizeToTarget } from './classic/target'
-export { workingOf, type Working } from './classic/working'
+export { workingOf, type Drives, type ZfsWorking } from './classic/working'
 
 export {
   baysOf,

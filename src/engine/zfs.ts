@@ -3,10 +3,10 @@ import type { Geometry, WideRaidzWarning } from './types'
 import { GIB, KIB, MIB } from './units'
 
 export const ZFS_RESERVE_DIVISOR = 32
+export const SHARE_STEPS = 512
 export const WIDEST_ADVISED_RAIDZ = 12
 
 const RECORD_SECTORS = 32
-const RATIO_STEPS = 512
 const DRIVE_ALIGNMENT = 256 * KIB
 const LABEL_BYTES = 4.5 * MIB
 const METASLABS_PER_GROUP = 200
@@ -17,7 +17,6 @@ const RESERVE_CAP = 128 * GIB
 export interface OpenZfsPool {
   /** The share of raw space that holds data once parity and padding are taken. */
   dataShare: number
-  reserveBytes: number
   reportedBytes: number
 }
 
@@ -38,7 +37,7 @@ export function modelOpenZfsPool(geometry: Geometry, driveBytes: number): OpenZf
   const fullReserve = Math.min(poolBytes / ZFS_RESERVE_DIVISOR, RESERVE_CAP)
   const reserveBytes = fullReserve - Math.min(logBytes, fullReserve / 2)
 
-  return { dataShare, reserveBytes, reportedBytes: poolBytes - reserveBytes }
+  return { dataShare, reportedBytes: poolBytes - reserveBytes }
 }
 
 export function adviseOnRaidzWidth(width: number): WideRaidzWarning[] {
@@ -49,7 +48,7 @@ export function adviseOnRaidzWidth(width: number): WideRaidzWarning[] {
 function recordDataShare({ width, tolerance: parity }: Geometry): number {
   const sectors = RECORD_SECTORS + parity * Math.ceil(RECORD_SECTORS / (width - parity))
   const paddedSectors = Math.ceil(sectors / (parity + 1)) * (parity + 1)
-  return Math.floor((RECORD_SECTORS * RATIO_STEPS) / paddedSectors) / RATIO_STEPS
+  return Math.floor((RECORD_SECTORS * SHARE_STEPS) / paddedSectors) / SHARE_STEPS
 }
 
 function metaslabBytes(groupBytes: number): number {

@@ -3,10 +3,9 @@ import {
   calculateClassic,
   clamp,
   DRIVE_RANGE,
-  geometryOf,
   hasGroups,
+  nearestValid,
   withLevel,
-  workingOf,
   type ClassicConfig,
   type Level,
 } from '@/engine'
@@ -22,7 +21,13 @@ export const useClassicStore = create<ClassicConfig>(() => ({
 
 export const classicSetup = derive(useClassicStore, (config) => {
   const result = calculateClassic(config)
-  return { config, result, geometry: geometryOf(config), working: workingOf(config, result) }
+  // While the setup is invalid, the cards that describe an array are stowed, drawn for its fix.
+  const drawn = nearestValid(config)
+  return {
+    config,
+    result,
+    drawn: { ...drawn, result: result.valid ? result : calculateClassic(drawn.config) },
+  }
 })
 
 export function changeClassic(changes: Partial<ClassicConfig>): void {

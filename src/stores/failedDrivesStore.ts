@@ -8,8 +8,8 @@ export const useFailedDrivesStore = create<number[]>(() => [])
 
 /** What the failed drives have done to the array, or null while none has failed. */
 export const failureOutcome = derive(useFailedDrivesStore, (failed) => {
-  const { geometry } = classicSetup.getState()
-  return geometry && failed.length > 0 ? assessFailures(geometry, failed) : null
+  const { geometry } = classicSetup.getState().drawn
+  return failed.length > 0 ? assessFailures(geometry, failed) : null
 })
 
 export function toggleDrive(drive: number): void {

@@ -1,4 +1,4 @@
-import { calculateClassic, withLevel, workingOf } from '@/engine'
+import { calculateClassic, geometryOf, withLevel, workingOf } from '@/engine'
 import { classic, EVERY_CLASSIC } from '../support/configs'
 import { measured } from '../support/measured'
 
@@ -150,13 +150,19 @@ test('sizes are exact to 1 GB', () => {
   expect(calculateClassic(classic('RAID5', 8, 7.68)).usableTB).toBe(53.76)
 })
 
-test('the working leads from raw space to the OpenZFS figure', () => {
-  const config = classic('Z2', 8)
-  expect(workingOf(config, calculateClassic(config))).toEqual({
-    dataDrives: 6,
-    redundantDrives: 2,
-    redundantTB: 16,
-    raidz: { dataShare: 364 / 512, paddedTiB: 41.38, reserveGiB: 117 },
+test('the working leads from raw space to usable, and to what ZFS shows', () => {
+  const config = { ...classic('Z2', 8), spareCount: 1 }
+  expect(workingOf(config, geometryOf(config))).toEqual({
+    raw: { count: 9, totalTB: 72 },
+    spare: { count: 1, totalTB: 8 },
+    redundant: { count: 2, totalTB: 16 },
+    usable: { count: 6, totalTB: 48 },
+    zfs: {
+      dataShare: { steps: 364, of: 512 },
+      paddedTiB: 41.38,
+      overheadTiB: 0.13,
+      shownTiB: 41.25,
+    },
   })
 })
 

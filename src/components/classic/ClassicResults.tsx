@@ -5,12 +5,13 @@ import { classicSetup } from '@/stores/classicStore'
 import RatingsCard from '../result/RatingsCard'
 import ResultCard from '../result/ResultCard'
 import WideRaidzNotice from '../result/WideRaidzNotice'
+import Stowable from '../ui/Stowable'
 import ClassicErrorNotice from './ClassicErrorNotice'
-import DriveStrip from './strip/DriveStrip'
 import RebuildNotice from './RebuildNotice'
+import DriveStrip from './strip/DriveStrip'
 
 export default function ClassicResults(): ReactNode {
-  const { config, result, geometry } = useStore(classicSetup)
+  const { config, result, drawn } = useStore(classicSetup)
 
   return (
     <>
@@ -21,15 +22,17 @@ export default function ClassicResults(): ReactNode {
         keepsOtherDrives={keepsOtherDrives(config, 1)}
       />
       {result.error && <ClassicErrorNotice config={config} error={result.error} />}
-      {geometry && (
-        <>
-          <DriveStrip config={config} geometry={geometry} segments={result.segments} />
-          <RatingsCard level={config.level} />
-        </>
-      )}
+      <Stowable stowed={!result.valid}>
+        <DriveStrip
+          config={drawn.config}
+          geometry={drawn.geometry}
+          segments={drawn.result.segments}
+        />
+        <RatingsCard level={config.level} />
+      </Stowable>
       {result.warnings.map((warning) =>
         warning.code === 'REBUILD_RISK' ? (
-          <RebuildNotice key={warning.code} risk={warning} groupCount={geometry?.groups ?? 1} />
+          <RebuildNotice key={warning.code} risk={warning} groupCount={drawn.geometry.groups} />
         ) : (
           <WideRaidzNotice key={warning.code} width={warning.width} />
         ),

@@ -1,34 +1,31 @@
 import type { ReactNode } from 'react'
-import { ZFS_RESERVE_DIVISOR as divisor, type Result, type Working } from '@/engine'
+import type { ZfsWorking } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import WorkingLine from './WorkingLine'
+import AppText from '../ui/AppText'
+import WorkingLine, { IN_TIB } from './WorkingLine'
 
 interface Props {
-  result: Result
-  working: Working
+  /** The pool's drives, as "8 × 8 TB". */
+  drives: string
+  working: ZfsWorking
 }
 
-export default function RaidzWorking({ result, working: { raidz } }: Props): ReactNode {
-  const { t, tib, gib, percent } = useWords()
-  if (!raidz || result.zfsEstimateTiB === null || result.openZfsTiB === null) return null
-
+/** A chain of its own, since ZFS starts from raw space and not from usable. */
+export default function RaidzWorking({ drives, working }: Props): ReactNode {
+  const { t, tib } = useWords()
+  const { dataShare, paddedTiB, overheadTiB, shownTiB } = working
   return (
     <>
-      <WorkingLine
-        label={t('result.zfsEstimate')}
-        how={t('working.estimate', { size: tib(result.reportedTiB), divisor })}
-        figure={tib(result.zfsEstimateTiB)}
-      />
+      <AppText role="heading" kind="strong" className="border-t border-border pt-2">
+        {t('working.zfs')}
+      </AppText>
       <WorkingLine
         label={t('working.padded')}
-        how={t('working.dataShare', { share: percent(raidz.dataShare) })}
-        figure={tib(raidz.paddedTiB)}
+        how={`${drives} × ${dataShare.steps}/${dataShare.of} ${IN_TIB}`}
+        figure={tib(paddedTiB)}
       />
-      <WorkingLine
-        label={t('result.openZfs')}
-        how={t('working.reserve', { reserve: gib(raidz.reserveGiB) })}
-        figure={tib(result.openZfsTiB)}
-      />
+      <WorkingLine label={t('working.reserve')} figure={`−${tib(overheadTiB)}`} />
+      <WorkingLine label={t('result.openZfs')} figure={tib(shownTiB)} />
     </>
   )
 }

@@ -1,47 +1,49 @@
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
-import { LEVEL_RULES } from '@/engine'
+import { LEVEL_RULES, workingOf, ZFS_RESERVE_DIVISOR as divisor, type Drives } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { classicSetup } from '@/stores/classicStore'
 import AppText from '../ui/AppText'
 import Card from '../ui/Card'
+import Stowable from '../ui/Stowable'
 import RaidzWorking from './RaidzWorking'
-import WorkingLine from './WorkingLine'
+import WorkingLine, { IN_TIB } from './WorkingLine'
 
 export default function WorkingCard(): ReactNode {
-  const { t, tb, tib } = useWords()
-  const { config, result, working } = useStore(classicSetup)
-  const { redundancy, tolerance, raidz } = LEVEL_RULES[config.level]
-  if (!result.valid) return null
+  const { t, tb, tib, driveSize } = useWords()
+  const { result, drawn } = useStore(classicSetup)
+  const { level, driveCount, driveSizeTB } = drawn.config
+  const { reportedTiB, zfsEstimateTiB } = drawn.result
+  const { raw, spare, redundant, usable, zfs } = workingOf(drawn.config, drawn.geometry)
+
+  const times = (count: number): string => `${count} × ${driveSize(driveSizeTB)}`
+  const line = (label: string, { count, totalTB }: Drives, sign: '' | '−'): ReactNode =>
+    count > 0 && <WorkingLine label={label} how={times(count)} figure={sign + tb(totalTB)} />
 
   return (
-    <Card title={t('working.title')} testID="working">
-      <WorkingLine
-        label={t('result.raw')}
-        how={`${config.driveCount} × ${tb(config.driveSizeTB)}`}
-        figure={tb(result.rawTB)}
-      />
-      {tolerance !== 0 && (
+    <Stowable stowed={!result.valid}>
+      <Card title={t('working.title')} testID="working">
+        {line(t('result.raw'), raw, '')}
+        {line(t('working.spares'), spare, '−')}
+        {line(t(`working.${LEVEL_RULES[level].redundancy}`), redundant, '−')}
+        {line(t('result.usable'), usable, '')}
         <WorkingLine
-          label={t(`working.${redundancy}`)}
-          how={`${working.redundantDrives} × ${tb(config.driveSizeTB)}`}
-          figure={`−${tb(working.redundantTB)}`}
+          label={t('working.tib')}
+          how={`${tb(usable.totalTB)} ${IN_TIB}`}
+          figure={tib(reportedTiB)}
         />
-      )}
-      <WorkingLine
-        label={t('result.usable')}
-        how={`${working.dataDrives} × ${tb(config.driveSizeTB)}`}
-        figure={tb(result.usableTB)}
-      />
-      <WorkingLine
-        label={t('working.tib')}
-        how={`${tb(result.usableTB)} × 10¹² ÷ 2⁴⁰`}
-        figure={tib(result.reportedTiB)}
-      />
-      <RaidzWorking result={result} working={working} />
-      <AppText kind="caption" className="border-t border-border pt-2">
-        {t(raidz ? 'working.otherOverhead' : 'working.overhead')}
-      </AppText>
-    </Card>
+        {zfsEstimateTiB !== null && (
+          <WorkingLine
+            label={t('result.zfsEstimate')}
+            how={`${tb(usable.totalTB)} × ${divisor - 1}/${divisor} ${IN_TIB}`}
+            figure={tib(zfsEstimateTiB)}
+          />
+        )}
+        {zfs && <RaidzWorking drives={times(driveCount)} working={zfs} />}
+        <AppText kind="caption" className="border-t border-border pt-2">
+          {`${t('working.tibAsTb')}\n${t(zfs ? 'working.otherOverhead' : 'working.overhead')}`}
+        </AppText>
+      </Card>
+    </Stowable>
   )
 }

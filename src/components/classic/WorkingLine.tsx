@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import Figure from '../result/Figure'
 import AppText from '../ui/AppText'
 import Spoken from '../ui/Spoken'
+
+export const IN_TIB = '× 10¹² ÷ 2⁴⁰'
 
 interface Props {
   label: string
@@ -9,7 +11,7 @@ interface Props {
   figure: string
 }
 
-export default function WorkingLine({ label, how, figure }: Props): ReactNode {
+function WorkingLine({ label, how, figure }: Props): ReactNode {
   return (
     <Spoken className="flex-row flex-wrap items-center justify-between gap-x-3">
       <AppText kind="note" className="max-w-full text-ink">
@@ -24,3 +26,5 @@ export default function WorkingLine({ label, how, figure }: Props): ReactNode {
     </Spoken>
   )
 }
+
+export default memo(WorkingLine)

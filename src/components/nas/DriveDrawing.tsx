@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
-import { drivesIn, ROLES } from '@/engine'
+import { drivesIn } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { usePanes } from '@/lib/layout/usePanes'
 import { nasSetup } from '@/stores/nasStore'
@@ -21,9 +21,6 @@ export default function DriveDrawing(): ReactNode {
   if (!valid) return null
 
   const largestTB = Math.max(...drives.map((drive) => drive.sizeTB))
-  const roles = ROLES.filter((role) =>
-    segments.some((parts) => parts.some((part) => part.role === role)),
-  )
 
   return (
     <Card testID="nas-drawing">
@@ -31,11 +28,7 @@ export default function DriveDrawing(): ReactNode {
         <AppText role="heading" kind="section" className="max-w-full grow">
           {t('drawing.title')}
         </AppText>
-        <View aria-hidden className="max-w-full flex-row flex-wrap items-start gap-x-3 gap-y-1">
-          {roles.map((role) => (
-            <RoleKey key={role} role={role} />
-          ))}
-        </View>
+        <RoleKey segments={segments} />
       </View>
       <View className="-mx-1.5 flex-row flex-wrap items-start gap-y-0.5">
         {drives.map(({ index, sizeTB }, position) => (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import type { Result } from '@/engine'
+import { withUnit } from '@/lib/i18n/numbers'
 import { useWords } from '@/lib/i18n/words'
 import { usePanes } from '@/lib/layout/usePanes'
 import AppText from '../ui/AppText'
@@ -13,14 +14,15 @@ const ROOMY_WIDTH = 340
 interface Props {
   result: Result
   tab: 'classic' | 'nas'
+  raidz: boolean
 }
 
-export default function Headline({ result, tab }: Props): ReactNode {
+export default function Headline({ result, tab, raidz }: Props): ReactNode {
   const { t, number, tb, tib } = useWords()
   const { valid, usableTB, rawTB, reportedTiB, efficiency } = result
   // A long figure steps down a size, so that all three stay on one line.
   const long = String(usableTB).length > (usePanes().resultsWidth >= ROOMY_WIDTH ? 3 : 2)
-  const unit = <AppText kind="figure">{`\u00a0${t('unit.tb')}`}</AppText>
+  const unit = <AppText kind="figure">{withUnit('', t('unit.tb'))}</AppText>
 
   return (
     <View className="flex-row flex-wrap justify-between gap-2">
@@ -49,7 +51,7 @@ export default function Headline({ result, tab }: Props): ReactNode {
           </Spoken>
         </View>
         <Figure kind="note" wraps testID={`${tab}-tib`}>
-          {valid && t('result.reported', { size: tib(reportedTiB) })}
+          {valid && t(raidz ? 'result.beforeZfs' : 'result.reported', { size: tib(reportedTiB) })}
         </Figure>
       </View>
       <EfficiencyRing efficiency={efficiency} testID={`${tab}-efficiency`} />

@@ -32,17 +32,17 @@ export default function ResultCard({
 
   return (
     <Card>
-      <Headline result={result} tab={tab} />
-      <View className="gap-1 border-t border-border pt-2">
+      <Headline result={result} tab={tab} raidz={raidz} />
+      <View className="gap-0.5 border-t border-border pt-2">
         {raidz && (
           <>
-            <FigureRow label={t('result.zfsEstimate')}>
-              <Figure testID={`${tab}-zfs`}>
-                {zfsEstimateTiB !== null && tib(zfsEstimateTiB)}
-              </Figure>
-            </FigureRow>
             <FigureRow label={t('result.openZfs')}>
               <Figure testID={`${tab}-openzfs`}>{openZfsTiB !== null && tib(openZfsTiB)}</Figure>
+            </FigureRow>
+            <FigureRow label={t('result.zfsEstimate')}>
+              <Figure kind="note" testID={`${tab}-zfs`}>
+                {zfsEstimateTiB !== null && tib(zfsEstimateTiB)}
+              </Figure>
             </FigureRow>
           </>
         )}

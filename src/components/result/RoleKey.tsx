@@ -1,24 +1,29 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import type { Role } from '@/engine'
+import { ROLES, type Role, type Segment } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import AppText from '../ui/AppText'
-import RoleFill, { ROLE_FRAMES } from './RoleFill'
+import RoleSwatch from './RoleSwatch'
 
 interface Props {
-  role: Role
+  segments: Segment[][]
+  /** In place of a role's usual name. */
+  names?: Partial<Record<Role, string>>
 }
 
-export default function RoleKey({ role }: Props): ReactNode {
+/** Names the roles that are drawn. */
+export default function RoleKey({ segments, names }: Props): ReactNode {
   const { t } = useWords()
+  const [data, parity, mirror, unused] = ROLES.map(
+    (role) =>
+      segments.some((drive) => drive.some((part) => part.role === role)) &&
+      (names?.[role] ?? t(`role.${role}`)),
+  )
   return (
-    <View className="max-w-full flex-row items-center gap-1.5">
-      <View className={`h-3 w-5 overflow-hidden rounded-sm border ${ROLE_FRAMES[role]}`}>
-        <RoleFill role={role} />
-      </View>
-      <AppText kind="caption" className="shrink">
-        {t(`role.${role}`)}
-      </AppText>
+    <View testID="role-key" className="max-w-full flex-row flex-wrap items-start gap-x-3 gap-y-1">
+      {data && <RoleSwatch role="data" name={data} />}
+      {parity && <RoleSwatch role="parity" name={parity} />}
+      {mirror && <RoleSwatch role="mirror" name={mirror} />}
+      {unused && <RoleSwatch role="unused" name={unused} />}
     </View>
   )
 }

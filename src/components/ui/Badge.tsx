@@ -3,6 +3,7 @@ import AppText from './AppText'
 
 const TONES = {
   good: 'bg-good-tint text-good',
+  caution: 'bg-caution-tint text-caution',
   bad: 'bg-error-tint text-error',
   neutral: 'bg-field text-secondary',
 }
@@ -18,7 +19,7 @@ export default function Badge({ text, tone, testID }: Props): ReactNode {
     <AppText
       testID={testID}
       kind="strong"
-      className={`max-w-full overflow-hidden rounded-md px-2.5 py-1 ${TONES[tone]}`}
+      className={`max-w-full overflow-hidden rounded-md px-2 py-0.5 ${TONES[tone]}`}
     >
       {text}
     </AppText>

@@ -1,6 +1,6 @@
 import { DRIVE_RANGE } from '../limits'
-import type { ClassicConfig, ClassicError, Level } from '../types'
-import { canRun, withLevel } from './geometry'
+import type { ClassicConfig, ClassicError, Geometry, Level } from '../types'
+import { canRun, geometryOf, withLevel } from './geometry'
 import { LEVEL_RULES } from './levels'
 
 /** Why an invalid setup cannot run, with a fix that answers that reason. */
@@ -36,4 +36,10 @@ function nearestDriveCount(level: Level, driveCount: number): number {
     if (canRun(level, driveCount + distance)) return driveCount + distance
     if (canRun(level, driveCount - distance)) return driveCount - distance
   }
+}
+
+/** The setup itself if it is valid, and else what its fix would make of it. */
+export function nearestValid(config: ClassicConfig): { config: ClassicConfig; geometry: Geometry } {
+  const geometry = geometryOf(config)
+  return geometry ? { config, geometry } : nearestValid(explainInvalid(config).fix)
 }

@@ -1,13 +1,14 @@
-import { clamp } from '@/engine'
+import { clamp, toGB } from '@/engine'
 import type { Catalogue } from '@/locales'
 
 export interface NumberFormats {
   number(value: number): string
   tb(sizeTB: number): string
+  /** A drive is named as it is sold: in GB below 1 TB. */
+  driveSize(sizeTB: number): string
   signed(value: number): string
   signedTB(sizeTB: number): string
   tib(sizeTiB: number): string
-  gib(sizeGiB: number): string
   percent(share: number): string
 }
 
@@ -19,6 +20,11 @@ type Format = (value: number) => string
 /** Hermes on iOS rounds a tie to even. Twelve digits keep a tie that binary cannot hold exactly. */
 function roundTieUp(value: number, places: number): number {
   return Math.round(Number((value * 10 ** places).toPrecision(12))) / 10 ** places
+}
+
+/** A number never wraps away from its unit. */
+export function withUnit(number: string, unit: string): string {
+  return `${number}\u00a0${unit}`
 }
 
 export function numberFormats(locale: string, units: Catalogue['unit']): NumberFormats {
@@ -34,13 +40,15 @@ export function numberFormats(locale: string, units: Catalogue['unit']): NumberF
   const signed = (value: number): string =>
     `${value > 0 ? '+' : value < 0 ? '−' : '±'}${number(Math.abs(value))}`
 
+  const tb = (sizeTB: number): string => withUnit(number(sizeTB), units.tb)
+
   return {
     number,
     signed,
-    tb: (sizeTB) => `${number(sizeTB)} ${units.tb}`,
-    signedTB: (sizeTB) => `${signed(sizeTB)} ${units.tb}`,
-    tib: (sizeTiB) => `${twoDecimals(sizeTiB)} ${units.tib}`,
-    gib: (sizeGiB) => `${number(sizeGiB)} ${units.gib}`,
+    tb,
+    driveSize: (sizeTB) => (sizeTB < 1 ? withUnit(number(toGB(sizeTB)), units.gb) : tb(sizeTB)),
+    signedTB: (sizeTB) => withUnit(signed(sizeTB), units.tb),
+    tib: (sizeTiB) => withUnit(twoDecimals(sizeTiB), units.tib),
     percent: (share) => percent(share > 0 && share < 1 ? clamp(share, UNCERTAIN) : share),
   }
 }

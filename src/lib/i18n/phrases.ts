@@ -41,22 +41,21 @@ export function nasReason({ t }: Words, config: NasConfig, error: NasError): str
   return t(`nasError.${error.code}`, { system: TOPIC_NAMES[config.system], count: error.limit })
 }
 
-export function arrayStatus({ t }: Words, { groups, lostGroups }: FailureOutcome): string {
-  if (lostGroups.length === 0) return t('strip.running')
-  if (groups === 1) return t('strip.lost')
-  const numbers = lostGroups.map((group) => group + 1).join(', ')
-  return t(lostGroups.length === 1 ? 'strip.lostInGroup' : 'strip.lostInGroups', { numbers })
+export function arrayStatus({ t }: Words, { lostGroups }: FailureOutcome): string {
+  return t(lostGroups.length === 0 ? 'strip.running' : 'strip.lost')
 }
 
 export function arrayOutlook({ t }: Words, config: ClassicConfig, outcome: FailureOutcome): string {
-  const { lostGroups, failures, fatalDrives, remainingDrives: count } = outcome
-  if (lostGroups.length > 0) {
-    return t(keepsOtherDrives(config, failures) ? 'strip.partlyLost' : 'strip.allLost')
+  const { groups, lostGroups, failures, fatalDrives, remainingDrives } = outcome
+  if (lostGroups.length === 0) {
+    if (fatalDrives === 0) return t('strip.noneFatal')
+    return fatalDrives === remainingDrives
+      ? t('strip.allFatal')
+      : t('strip.someFatal', { count: fatalDrives })
   }
-  if (count === 1) return t('strip.lastDrive')
-  if (fatalDrives === 0) return t('strip.noneFatal', { count })
-  if (fatalDrives === count) return t('strip.allFatal', { count })
-  return t('strip.someFatal', { fatal: fatalDrives, count })
+  if (groups > 1)
+    return t('strip.groupLost', { numbers: lostGroups.map((group) => group + 1).join(', ') })
+  return t(keepsOtherDrives(config, failures) ? 'strip.partlyLost' : 'strip.allLost')
 }
 
 export function languageName({ t }: Words, choice: LanguageChoice): string {

@@ -5,40 +5,54 @@ import { toggleDrive, useFailedDrivesStore } from '@/stores/failedDrivesStore'
 import RoleFill, { ROLE_FRAMES } from '../../result/RoleFill'
 import AppText from '../../ui/AppText'
 import Touchable from '../../ui/Touchable'
+import { spanStyle, type Span } from './stripLayout'
 
-interface Props extends Segment {
+export const TILE =
+  'min-h-touch items-center justify-center overflow-hidden rounded-md border pb-2.5'
+
+const FAILED = 'border-dashed border-error bg-error-tint'
+const IN_A_LOST_GROUP = 'border-solid border-error bg-error'
+
+interface Props extends Segment, Span {
   /** Counted from 0 across groups. */
   drive: number
   /** Counted from 1 within its group. */
   number: number
   group: number | null
-  minWidth: number
+  groupLost: boolean
 }
 
-function DriveTile({ role, sizeTB, drive, number, group, minWidth }: Props): ReactNode {
-  const { t, tb } = useWords()
+function DriveTile({
+  role,
+  sizeTB,
+  drive,
+  number,
+  group,
+  groupLost,
+  width,
+  indent,
+}: Props): ReactNode {
+  const { t, driveSize } = useWords()
   const failed = useFailedDrivesStore((drives) => drives.includes(drive))
-  const facts = { number, size: tb(sizeTB), role: t(`role.${role}`) }
+  const facts = { number, group, size: driveSize(sizeTB), role: t(`role.${role}`) }
+  const spoken = groupLost ? 'spokenInLostGroup' : group ? 'spokenInGroup' : 'spoken'
 
   return (
     <Touchable
       role="switch"
       repeatable
       aria-checked={failed}
-      aria-label={group ? t('drive.spokenInGroup', { ...facts, group }) : t('drive.spoken', facts)}
+      aria-label={t(`drive.${spoken}`, facts)}
       accessibilityHint={t('drive.hint')}
       onPress={() => toggleDrive(drive)}
       testID={`drive-${drive + 1}`}
-      className={`items-center overflow-hidden rounded-md border pb-3.5 pt-1.5 ${failed ? 'border-dashed border-error bg-error-tint' : ROLE_FRAMES[role]}`}
-      style={{ minWidth }}
+      className={`${TILE} ${groupLost ? IN_A_LOST_GROUP : failed ? FAILED : ROLE_FRAMES[role]}`}
+      style={spanStyle({ width, indent })}
     >
-      <AppText kind="strong" className={failed ? 'text-error' : ''}>
+      <AppText kind="strong" className={groupLost ? 'text-on-accent' : failed ? 'text-error' : ''}>
         {failed ? '×' : number}
       </AppText>
-      <AppText kind="tiny" className={failed ? 'text-error' : ''}>
-        {t(failed ? 'tile.failed' : `tile.${role}`)}
-      </AppText>
-      {!failed && <RoleFill role={role} />}
+      {!failed && !groupLost && <RoleFill role={role} />}
     </Touchable>
   )
 }

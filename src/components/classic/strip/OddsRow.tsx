@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
 import AppText from '../../ui/AppText'
@@ -10,20 +10,26 @@ interface Props {
   half: boolean
 }
 
-export default function OddsRow({ failures, share, half }: Props): ReactNode {
+function OddsRow({ failures, share, half }: Props): ReactNode {
   const { t, percent } = useWords()
   return (
     <Spoken
       testID={`odds-${failures}`}
-      className={`flex-row flex-wrap items-start justify-between gap-x-2 gap-y-1 px-2 ${half ? 'w-1/2' : 'w-full'}`}
+      className={`flex-row flex-wrap items-center justify-between gap-x-1 px-1.5 pb-2 ${half ? 'w-1/2' : 'w-1/3'}`}
     >
-      <AppText kind="note" className="max-w-full">
-        {t('failures.count', { count: failures })}
+      <AppText kind="caption" className="max-w-full">
+        {t('strip.failed', { count: failures })}
       </AppText>
       <AppText kind="strong">{percent(share)}</AppText>
-      <View className="h-1 w-full rounded-full bg-border">
-        <View className="h-1 rounded-full bg-data" style={{ width: `${share * 100}%` }} />
+      <View className="absolute inset-x-1.5 bottom-0 h-1 rounded-full bg-border">
+        <View
+          testID="odds-bar"
+          className="h-1 rounded-full bg-data"
+          style={{ width: `${share * 100}%` }}
+        />
       </View>
     </Spoken>
   )
 }
+
+export default memo(OddsRow)

@@ -6,7 +6,7 @@ import { useWords } from '@/lib/i18n/words'
 import { restoreAllDrives } from '@/stores/failedDrivesStore'
 import AppText from '../../ui/AppText'
 import Badge from '../../ui/Badge'
-import Touchable from '../../ui/Touchable'
+import TextButton from '../../ui/TextButton'
 
 interface Props {
   outcome: FailureOutcome | null
@@ -30,19 +30,15 @@ export default function StripHeader({ outcome }: Props): ReactNode {
               <View className="min-w-[55%] flex-1 items-end">
                 <Badge
                   text={arrayStatus(words, outcome)}
-                  tone={outcome.lostGroups.length > 0 ? 'bad' : 'good'}
+                  tone={outcome.lostGroups.length > 0 ? 'bad' : 'caution'}
                   testID="array-status"
                 />
               </View>
-              <Touchable
+              <TextButton
+                label={t('strip.reset')}
                 onPress={restoreAllDrives}
                 testID="array-reset"
-                className="min-h-touch min-w-touch max-w-full items-end justify-center"
-              >
-                <AppText kind="strong" className="text-accent">
-                  {t('strip.reset')}
-                </AppText>
-              </Touchable>
+              />
             </>
           ) : (
             <AppText testID="array-status" kind="caption" className="max-w-full text-right">

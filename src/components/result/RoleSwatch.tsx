@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import type { Role } from '@/engine'
+import AppText from '../ui/AppText'
+import RoleFill, { ROLE_FRAMES } from './RoleFill'
+
+interface Props {
+  role: Role
+  name: string
+}
+
+export default function RoleSwatch({ role, name }: Props): ReactNode {
+  return (
+    <View className="max-w-full flex-row items-center gap-1.5">
+      <View className={`h-3 w-5 overflow-hidden rounded-sm border ${ROLE_FRAMES[role]}`}>
+        <RoleFill role={role} />
+      </View>
+      <AppText kind="caption" className="shrink">
+        {name}
+      </AppText>
+    </View>
+  )
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react'
+import AppText from './AppText'
+import Touchable from './Touchable'
+
+interface Props {
+  label: string
+  onPress: () => void
+  testID: string
+}
+
+export default function TextButton({ label, onPress, testID }: Props): ReactNode {
+  return (
+    <Touchable
+      onPress={onPress}
+      testID={testID}
+      className="min-h-touch min-w-touch max-w-full items-end justify-center"
+    >
+      <AppText kind="strong" className="text-accent">
+        {label}
+      </AppText>
+    </Touchable>
+  )
+}
