@@ -38,6 +38,8 @@ const TEXT_STYLES = {
 
 const WEB_STYLES = {
   ':root': { colorScheme: 'light dark', background: 'var(--page)' },
+  // As on a phone: the app keeps its controls in place itself.
+  '*': { overflowAnchor: 'none' },
   // Takes a hidden tab or card out of a browser's focus order and keeps its layout.
   '[aria-hidden=true] .screen, .stowed': { contentVisibility: 'hidden' },
 }

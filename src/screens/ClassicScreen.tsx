@@ -3,6 +3,7 @@ import { CLASSIC_ANNOUNCEMENT } from '@/components/classic/announcement'
 import ClassicInfoPane from '@/components/classic/ClassicInfoPane'
 import ClassicInputs from '@/components/classic/ClassicInputs'
 import ClassicPicker, { type ClassicPickerName } from '@/components/classic/ClassicPicker'
+import ClassicPinned from '@/components/classic/ClassicPinned'
 import ClassicResults from '@/components/classic/ClassicResults'
 import ClassicTitle from '@/components/classic/ClassicTitle'
 import DockedPane from '@/components/classic/DockedPane'
@@ -10,6 +11,7 @@ import WorkingCard from '@/components/classic/WorkingCard'
 import { useInfoPane } from '@/components/learn/useInfoPane'
 import Card from '@/components/ui/Card'
 import Pane from '@/components/ui/panes/Pane'
+import ResultsPane from '@/components/ui/panes/ResultsPane'
 import Screen from '@/components/ui/panes/Screen'
 import { useAnnouncement } from '@/lib/a11y/useAnnouncement'
 import { usePicker } from '@/lib/input/usePicker'
@@ -22,7 +24,6 @@ export default function ClassicScreen(): ReactNode {
   useAnnouncement(CLASSIC_ANNOUNCEMENT)
 
   const title = <ClassicTitle onInfo={show} />
-  const inputs = <ClassicInputs onOpen={open} />
 
   return (
     <>
@@ -33,18 +34,19 @@ export default function ClassicScreen(): ReactNode {
           ) : (
             <Pane>
               {title}
-              <Card>{inputs}</Card>
+              <Card>
+                <ClassicInputs onOpen={open} />
+              </Card>
               <WorkingCard />
             </Pane>
           )}
-          <Pane side="second">
+          <ResultsPane pinned={<ClassicPinned />}>
             <ClassicResults />
-          </Pane>
+          </ResultsPane>
         </Screen>
       ) : (
         <Screen>
-          <DockedPane inputs={inputs}>
-            {title}
+          <DockedPane title={title} onOpen={open}>
             <ClassicResults />
             <WorkingCard />
           </DockedPane>

@@ -10,10 +10,12 @@ import NasAdvice from '@/components/nas/NasAdvice'
 import NasErrorNotice from '@/components/nas/NasErrorNotice'
 import NasInputs from '@/components/nas/NasInputs'
 import NasPicker, { type NasPickerName } from '@/components/nas/NasPicker'
+import NasPinned from '@/components/nas/NasPinned'
 import NasResultCard from '@/components/nas/NasResultCard'
 import UpgradeCard from '@/components/nas/UpgradeCard'
 import Button from '@/components/ui/Button'
 import Pane from '@/components/ui/panes/Pane'
+import ResultsPane from '@/components/ui/panes/ResultsPane'
 import Screen from '@/components/ui/panes/Screen'
 import TabTitle from '@/components/ui/panes/TabTitle'
 import { useAnnouncement } from '@/lib/a11y/useAnnouncement'
@@ -66,23 +68,22 @@ export default function NasScreen(): ReactNode {
               {actions}
             </Pane>
           )}
-          <Pane side="second">
+          <ResultsPane pinned={<NasPinned />}>
             <NasResultCard />
             <NasErrorNotice />
             {findings}
-          </Pane>
+          </ResultsPane>
         </Screen>
       ) : (
         <Screen>
-          <Pane>
-            {title}
+          <ResultsPane title={title} pinned={<NasPinned />}>
             <NasResultCard />
             <NasInputs onOpen={open} />
             <NasErrorNotice />
             <BayGrid onOpen={open} />
             {findings}
             {actions}
-          </Pane>
+          </ResultsPane>
         </Screen>
       )}
       {shown !== undefined && <NasPicker name={shown} onClose={close} />}

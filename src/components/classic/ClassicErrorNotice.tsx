@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react'
+import { use, useEffect, type ReactNode } from 'react'
 import { hasGroups, type ClassicConfig, type ClassicError } from '@/engine'
 import { classicReason, splitName } from '@/lib/i18n/phrases'
 import { useWords, type Words } from '@/lib/i18n/words'
 import { chooseSetup } from '@/stores/classicStore'
 import Button from '../ui/Button'
 import Notice from '../ui/Notice'
+import { PaneScrollContext } from '../ui/panes/paneScroll'
 
 interface Props {
   config: ClassicConfig
@@ -13,6 +14,10 @@ interface Props {
 
 export default function ClassicErrorNotice({ config, error }: Props): ReactNode {
   const words = useWords()
+  const pane = use(PaneScrollContext)
+  // In a short window the fix would lie behind the dock.
+  useEffect(() => pane?.reveal('error', { animated: false }), [pane, error])
+
   const { driveCount, groupCount } = config
   const body =
     hasGroups(config.level) && groupCount > 1
@@ -24,6 +29,7 @@ export default function ClassicErrorNotice({ config, error }: Props): ReactNode 
       tone="error"
       title={classicReason(words, config, error)}
       body={body}
+      landmark="error"
       testID="classic-error"
     >
       <Button

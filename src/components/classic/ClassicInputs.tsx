@@ -8,6 +8,7 @@ import { stepDrives, useClassicStore } from '@/stores/classicStore'
 import FieldGrid from '../ui/fields/FieldGrid'
 import SelectField from '../ui/fields/SelectField'
 import Stepper from '../ui/fields/Stepper'
+import StayPut from '../ui/panes/StayPut'
 import type { ClassicPickerName } from './ClassicPicker'
 
 /** Percent of a row. Groups and spares share `rest`, so the stepper never moves. */
@@ -27,39 +28,41 @@ export default function ClassicInputs({ oneRow, onOpen }: Props): ReactNode {
   const grouped = hasGroups(level)
 
   return (
-    <FieldGrid blank={grouped ? 0 : shares.rest}>
-      <SelectField
-        label={t('field.level')}
-        share={shares.level}
-        value={TOPIC_NAMES[level]}
-        onOpen={(opener) => onOpen('level', opener)}
-        testID="classic-level"
-      />
-      <SelectField
-        label={t('field.size')}
-        share={shares.size}
-        value={tb(driveSizeTB)}
-        onOpen={(opener) => onOpen('size', opener)}
-        testID="classic-size"
-      />
-      <Stepper
-        label={t('field.drives')}
-        share={shares.drives}
-        value={driveCount}
-        range={DRIVE_RANGE}
-        onStep={stepDrives}
-        onOpen={(opener) => onOpen('drives', opener)}
-        testID="classic-drives"
-      />
-      {grouped && (
+    <StayPut through={config}>
+      <FieldGrid blank={grouped ? 0 : shares.rest}>
         <SelectField
-          label={t('field.groups')}
-          share={shares.rest}
-          value={splitName(config)}
-          onOpen={(opener) => onOpen('groups', opener)}
-          testID="classic-groups"
+          label={t('field.level')}
+          share={shares.level}
+          value={TOPIC_NAMES[level]}
+          onOpen={(opener) => onOpen('level', opener)}
+          testID="classic-level"
         />
-      )}
-    </FieldGrid>
+        <SelectField
+          label={t('field.size')}
+          share={shares.size}
+          value={tb(driveSizeTB)}
+          onOpen={(opener) => onOpen('size', opener)}
+          testID="classic-size"
+        />
+        <Stepper
+          label={t('field.drives')}
+          share={shares.drives}
+          value={driveCount}
+          range={DRIVE_RANGE}
+          onStep={stepDrives}
+          onOpen={(opener) => onOpen('drives', opener)}
+          testID="classic-drives"
+        />
+        {grouped && (
+          <SelectField
+            label={t('field.groups')}
+            share={shares.rest}
+            value={splitName(config)}
+            onOpen={(opener) => onOpen('groups', opener)}
+            testID="classic-groups"
+          />
+        )}
+      </FieldGrid>
+    </StayPut>
   )
 }

@@ -1,42 +1,49 @@
-import { useState, type ReactNode } from 'react'
-import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native'
-import Pane from '../ui/panes/Pane'
+import type { ReactNode } from 'react'
+import { useWindowDimensions, View } from 'react-native'
+import type { OpenPicker } from '@/lib/input/usePicker'
+import { useTallest } from '@/lib/layout/useTallest'
+import ResultsPane from '../ui/panes/ResultsPane'
+import ClassicInputs from './ClassicInputs'
+import type { ClassicPickerName } from './ClassicPicker'
 import ClassicPinned from './ClassicPinned'
 
 const LARGEST_DOCK_SHARE = 0.4
 const DOCK_PADDING = 17
+const ONE_ROW_WIDTH = 620
 
 /** Stands in until the inputs are measured, so that large text rarely starts in the wrong place. */
-const USUAL_INPUTS_HEIGHT = 136
+const USUAL_ROW_HEIGHT = 68
 
 interface Props {
-  inputs: ReactNode
+  title: ReactNode
+  onOpen: OpenPicker<ClassicPickerName>
   children: ReactNode
 }
 
 /** One pane with the inputs docked under the results, or after them where they would crowd them. */
-export default function DockedPane({ inputs, children }: Props): ReactNode {
+export default function DockedPane({ title, onOpen, children }: Props): ReactNode {
   const { width, height, fontScale } = useWindowDimensions()
-  const shape = `${width} at ${fontScale}`
-
+  const oneRow = width >= ONE_ROW_WIDTH * fontScale
   // The tallest so far in this shape of window, so that a tap never sends the inputs back.
-  const [tallest, setTallest] = useState<Record<string, number | undefined>>({})
-  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    if (layout.height > (tallest[shape] ?? 0)) setTallest({ [shape]: layout.height })
-  }
-
-  const inputsHeight = tallest[shape] ?? USUAL_INPUTS_HEIGHT * fontScale
+  const [tallest, measure] = useTallest(`${width} at ${fontScale}`)
+  const inputsHeight = tallest ?? USUAL_ROW_HEIGHT * (oneRow ? 1 : 2) * fontScale
   const docked = inputsHeight + DOCK_PADDING <= height * LARGEST_DOCK_SHARE
-  const measured = (
+
+  const inputs = (
     <View testID="classic-inputs" onLayout={measure}>
-      {inputs}
+      <ClassicInputs oneRow={oneRow} onOpen={onOpen} />
     </View>
   )
 
   return (
-    <Pane dock={docked ? measured : <ClassicPinned />}>
+    <ResultsPane
+      title={title}
+      pinned={<ClassicPinned />}
+      alwaysPinned={!docked}
+      dock={docked && inputs}
+    >
       {children}
-      {!docked && measured}
-    </Pane>
+      {!docked && inputs}
+    </ResultsPane>
   )
 }

@@ -22,8 +22,9 @@ export default function RebuildNotice({ risk, groupCount }: Props): ReactNode {
   return (
     <Notice
       tone="caution"
-      title={t('rebuild.title')}
+      title={t('caution.REBUILD_RISK')}
       body={t(groupCount > 1 ? 'rebuild.bodyInGroup' : 'rebuild.body')}
+      landmark={risk.code}
       testID="rebuild-risk"
     >
       {safer ? (

@@ -18,6 +18,7 @@ export default function NasAdvice(): ReactNode {
         tone="caution"
         title={t('snapraid.title', { count: advice.recommended })}
         body={t('snapraid.body', { count: advice.dataDrives })}
+        landmark={advice.code}
         testID="snapraid-advice"
       />
     ),

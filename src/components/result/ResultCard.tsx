@@ -5,6 +5,7 @@ import { toleranceNote } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import Card from '../ui/Card'
 import Emphasis from '../ui/Emphasis'
+import CautionBadge from './CautionBadge'
 import Figure from './Figure'
 import FigureRow from './FigureRow'
 import Headline from './Headline'
@@ -52,6 +53,13 @@ export default function ResultCard({
           </Figure>
         </FigureRow>
         {children}
+        {result.warnings.length > 0 && (
+          <View className="-mb-3 -mt-1.5 flex-row flex-wrap items-start gap-x-2">
+            {result.warnings.map(({ code }) => (
+              <CautionBadge key={code} code={code} testID={`${tab}-caution`} />
+            ))}
+          </View>
+        )}
       </View>
     </Card>
   )

@@ -14,6 +14,7 @@ export default function WideRaidzNotice({ width }: Props): ReactNode {
       tone="caution"
       title={t('wideRaidz.title')}
       body={t('wideRaidz.body', { count: width, most: WIDEST_ADVISED_RAIDZ })}
+      landmark="WIDE_RAIDZ"
       testID="wide-raidz"
     />
   )

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import type { ReactNode, Ref } from 'react'
 import { View } from 'react-native'
 import AppText from './AppText'
 
@@ -12,12 +12,19 @@ interface Props {
   title?: string
   tone?: keyof typeof TONES
   testID?: string
+  /** A card with a ref can be given the focus. */
+  ref?: Ref<View>
   children: ReactNode
 }
 
-export default function Card({ title, tone = 'plain', testID, children }: Props): ReactNode {
+export default function Card({ title, tone = 'plain', testID, ref, children }: Props): ReactNode {
   return (
-    <View testID={testID} className={`gap-2 rounded-card border p-3.5 ${TONES[tone]}`}>
+    <View
+      ref={ref}
+      tabIndex={ref ? -1 : undefined}
+      testID={testID}
+      className={`gap-2 rounded-card border p-3.5 web:outline-none ${TONES[tone]}`}
+    >
       {title !== undefined && (
         <AppText role="heading" kind="section">
           {title}

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react'
+import { use, type ReactNode } from 'react'
 import { View } from 'react-native'
 import AppText from './AppText'
 import Card from './Card'
 import Icon from './Icon'
+import { PaneScrollContext } from './panes/paneScroll'
 
 const TITLE_COLORS = { caution: 'text-caution', error: 'text-error' }
 
@@ -10,13 +11,27 @@ interface Props {
   tone: keyof typeof TITLE_COLORS
   title: string
   body: string
+  /** The name by which its pane can scroll to it. */
+  landmark?: string
   testID: string
   children?: ReactNode
 }
 
-export default function Notice({ tone, title, body, testID, children }: Props): ReactNode {
+export default function Notice({
+  tone,
+  title,
+  body,
+  landmark,
+  testID,
+  children,
+}: Props): ReactNode {
+  const pane = use(PaneScrollContext)
   return (
-    <Card tone={tone} testID={testID}>
+    <Card
+      ref={landmark ? (card) => pane?.mark(landmark, card) : undefined}
+      tone={tone}
+      testID={testID}
+    >
       <View className="gap-0.5">
         <View className="flex-row items-center gap-1.5">
           {tone === 'caution' && <Icon name="warning" color="caution" size={18} />}

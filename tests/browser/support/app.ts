@@ -54,8 +54,6 @@ export function appOn(page) {
           localStorage.setItem(`v1/${name}`, JSON.stringify(record))
       }, Object.entries(records))
       await page.goto('/')
-      // Phones have no scroll anchoring.
-      await page.addStyleTag({ content: '* { overflow-anchor: none }' })
       await byId('tab-classic').waitFor()
     },
     /** A browser has no font scale, so every text style is doubled instead. */

@@ -9,6 +9,8 @@ interface Props {
   /** `both` spans two panes and leaves the side padding to its content. */
   side?: 'first' | 'second' | 'both'
   header?: ReactNode
+  /** Spans the top of the pane, with padding of its own. */
+  banner?: ReactNode
   dock?: ReactNode
   scrolling?: ScrollViewProps & { ref: Ref<ScrollView> }
   children: ReactNode
@@ -17,6 +19,7 @@ interface Props {
 export default function Pane({
   side = 'first',
   header,
+  banner,
   dock,
   scrolling,
   children,
@@ -28,7 +31,6 @@ export default function Pane({
 
   const content = {
     ...{ first, second, both: null }[side],
-    paddingTop: side === 'second' && !header ? 12 : 0,
     paddingBottom: SIDE_MARGIN + (aboveTabBar ? 0 : insets.bottom),
     gap: 8,
   }
@@ -44,6 +46,7 @@ export default function Pane({
           {header}
         </View>
       )}
+      {banner}
       <ScrollView
         tabIndex={0}
         scrollEventThrottle={50}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react'
+import { useStore } from 'zustand'
+import { nasReason } from '@/lib/i18n/phrases'
+import { useWords } from '@/lib/i18n/words'
+import { TOPIC_NAMES } from '@/lib/topics/names'
+import { nasSetup } from '@/stores/nasStore'
+import PinnedResult from '../result/PinnedResult'
+
+export default function NasPinned(): ReactNode {
+  const words = useWords()
+  const { config, result } = useStore(nasSetup)
+  const reason = result.error && nasReason(words, config, result.error)
+  return (
+    <PinnedResult
+      result={result}
+      reason={reason}
+      name={TOPIC_NAMES[config.system]}
+      testID="nas-pinned"
+    />
+  )
+}
