@@ -8,6 +8,14 @@ export const SERVER_SIZES_TB = [
   30.72, 61.44,
 ]
 
+export const SIZE_LISTS = { common: PRESET_SIZES_TB, server: SERVER_SIZES_TB }
+export type SizeList = keyof typeof SIZE_LISTS
+
+/** The list that holds a size, or the presets if neither does. */
+export function sizeListOf(sizeTB: number): SizeList {
+  return SERVER_SIZES_TB.includes(sizeTB) ? 'server' : 'common'
+}
+
 export const SIZE_RANGE_TB: Range = { min: 0.1, max: 100 }
 /** In TB or in TiB. */
 export const TARGET_RANGE: Range = { min: 0.1, max: 2400 }

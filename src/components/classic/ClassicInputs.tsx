@@ -21,7 +21,7 @@ interface Props {
 }
 
 export default function ClassicInputs({ oneRow, onOpen }: Props): ReactNode {
-  const { t, tb } = useWords()
+  const { t, driveSize } = useWords()
   const config = useClassicStore()
   const { level, driveSizeTB, driveCount } = config
   const shares = oneRow ? ONE_ROW : TWO_ROWS
@@ -40,7 +40,7 @@ export default function ClassicInputs({ oneRow, onOpen }: Props): ReactNode {
         <SelectField
           label={t('field.size')}
           share={shares.size}
-          value={tb(driveSizeTB)}
+          value={driveSize(driveSizeTB)}
           onOpen={(opener) => onOpen('size', opener)}
           testID="classic-size"
         />

@@ -12,11 +12,11 @@ interface Props extends Bay {
 }
 
 function BayField({ index, sizeTB, narrow, onOpen }: Props): ReactNode {
-  const { t, tb } = useWords()
+  const { t, driveSize } = useWords()
   const field = useRef<View>(null)
   const number = index + 1
   const empty = sizeTB === null
-  const size = empty ? t('bay.empty') : tb(sizeTB)
+  const size = empty ? t('bay.empty') : driveSize(sizeTB)
 
   return (
     <Touchable

@@ -30,12 +30,12 @@ export default function NasErrorNotice(): ReactNode {
   )
 }
 
-function describeFix({ t, tb }: Words, config: NasConfig, { code, fix }: NasError): string {
+function describeFix({ t, driveSize }: Words, config: NasConfig, { code, fix }: NasError): string {
   const drives = drivesIn(config.bays)
   const count = drivesIn(fix.bays).length - drives.length
   if (count <= 0) return t('fix.bays', { count: fix.bays.length })
 
-  const size = tb(mostCommonSize(drives))
+  const size = driveSize(mostCommonSize(drives))
   return code === 'TOO_MANY_BAYS'
     ? t('fix.baysAndFill', { bays: fix.bays.length, count, size })
     : t('fix.fill', { count, size })

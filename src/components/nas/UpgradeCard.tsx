@@ -8,18 +8,18 @@ import Card from '../ui/Card'
 import Emphasis from '../ui/Emphasis'
 
 export default function UpgradeCard(): ReactNode {
-  const { t, tb } = useWords()
+  const { t, tb, driveSize } = useWords()
   const config = useNasStore()
   const upgrade = findBiggestUpgrade(config)
   if (!upgrade) return null
 
   const { bayIndex, newSizeTB, gainTB } = upgrade
   const oldSizeTB = config.bays[bayIndex].sizeTB
-  const purchase = { number: bayIndex + 1, size: tb(newSizeTB), gain: tb(gainTB) }
+  const purchase = { number: bayIndex + 1, size: driveSize(newSizeTB), gain: tb(gainTB) }
   const text =
     oldSizeTB === null
       ? t('upgrade.add', purchase)
-      : t('upgrade.replace', { ...purchase, oldSize: tb(oldSizeTB) })
+      : t('upgrade.replace', { ...purchase, oldSize: driveSize(oldSizeTB) })
 
   return (
     <Card title={t('upgrade.title')} testID="upgrade">

@@ -21,7 +21,7 @@ export default function Button({ label, kind = 'filled', ...pressable }: Props):
   return (
     <Touchable
       {...pressable}
-      className={`min-h-touch max-w-full justify-center rounded-field border px-3 py-1.5 ${box} ${dimmed}`}
+      className={`min-h-[46px] max-w-full justify-center rounded-field border px-3 py-1.5 ${box} ${dimmed}`}
     >
       <AppText kind="value" className={`text-center text-[14px] ${text}`}>
         {label}

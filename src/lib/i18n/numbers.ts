@@ -2,6 +2,7 @@ import { clamp, toGB } from '@/engine'
 import type { Catalogue } from '@/locales'
 
 export interface NumberFormats {
+  decimalMark: string
   number(value: number): string
   tb(sizeTB: number): string
   /** A drive is named as it is sold: in GB below 1 TB. */
@@ -18,7 +19,7 @@ const UNCERTAIN = { min: 0.001, max: 0.999 }
 type Format = (value: number) => string
 
 /** Hermes on iOS rounds a tie to even. Twelve digits keep a tie that binary cannot hold exactly. */
-function roundTieUp(value: number, places: number): number {
+export function roundTieUp(value: number, places: number): number {
   return Math.round(Number((value * 10 ** places).toPrecision(12))) / 10 ** places
 }
 
@@ -43,6 +44,7 @@ export function numberFormats(locale: string, units: Catalogue['unit']): NumberF
   const tb = (sizeTB: number): string => withUnit(number(sizeTB), units.tb)
 
   return {
+    decimalMark: number(1.5).charAt(1),
     number,
     signed,
     tb,

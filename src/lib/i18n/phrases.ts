@@ -5,8 +5,10 @@ import type {
   FailureOutcome,
   NasConfig,
   NasError,
+  Range,
   Result,
 } from '@/engine'
+import type { Problem } from '../input/readAmount'
 import { TOPIC_NAMES } from '../topics/names'
 import { LANGUAGE_NAMES, type LanguageChoice } from './languages'
 import type { Words } from './words'
@@ -74,4 +76,15 @@ export function toleranceNote(
 /** Groups × drives in each. */
 export function splitName({ driveCount, groupCount }: ClassicConfig): string {
   return `${groupCount} × ${driveCount % groupCount === 0 ? driveCount / groupCount : '?'}`
+}
+
+/** Names the cause and the range. */
+export function amountProblem(
+  { t, number }: Words,
+  problem: Problem,
+  { min, max }: Range,
+  inUnit: (amount: number) => string,
+): string {
+  const range = t('amount.range', { min: number(min), max: inUnit(max) })
+  return problem === 'empty' ? range : `${t(`amount.${problem}`)} ${range}`
 }

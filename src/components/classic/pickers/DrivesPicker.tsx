@@ -7,7 +7,7 @@ import Select from '../../ui/sheet/Select'
 import type { PickerProps } from './props'
 
 export default function DrivesPicker({ config, onClose }: PickerProps): ReactNode {
-  const { t, number, tb } = useWords()
+  const { t, number, tb, driveSize } = useWords()
   const options = countsIn(DRIVE_RANGE).map((driveCount) => {
     const { valid, usableTB } = calculateClassic({ ...config, driveCount })
     return {
@@ -23,7 +23,7 @@ export default function DrivesPicker({ config, onClose }: PickerProps): ReactNod
       title={t('field.drives')}
       subtitle={t('picker.usableKey', {
         level: TOPIC_NAMES[config.level],
-        size: tb(config.driveSizeTB),
+        size: driveSize(config.driveSizeTB),
       })}
       options={options}
       chosen={config.driveCount}

@@ -12,11 +12,14 @@ import type { PickerProps } from './props'
 /** Also the comparison: each row shows what its level makes of the current drives. */
 export default function LevelPicker({ config, onClose }: PickerProps): ReactNode {
   const words = useWords()
-  const { t, tb } = words
+  const { t, driveSize } = words
   return (
     <Select
       title={t('field.level')}
-      subtitle={t('picker.withDrives', { drives: config.driveCount, size: tb(config.driveSizeTB) })}
+      subtitle={t('picker.withDrives', {
+        drives: config.driveCount,
+        size: driveSize(config.driveSizeTB),
+      })}
       options={LEVELS.map((level) => describe(words, setupAtLevel(level)))}
       chosen={config.level}
       onPick={pickLevel}

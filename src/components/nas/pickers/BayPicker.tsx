@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import type { Bay } from '@/engine'
+import { PRESET_SIZES_TB, type Bay } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { setBaySize } from '@/stores/nasStore'
 import SizePicker from '../../ui/sheet/SizePicker'
@@ -14,6 +14,8 @@ export default function BayPicker({ bay: { index, sizeTB }, onClose }: Props): R
   return (
     <SizePicker
       title={t('bay.name', { number: index + 1 })}
+      header={null}
+      sizesTB={PRESET_SIZES_TB}
       sizeTB={sizeTB}
       onPick={(picked) => setBaySize(index, picked)}
       onEmpty={() => setBaySize(index, null)}

@@ -1,27 +1,39 @@
 import type { ReactNode } from 'react'
-import { PRESET_SIZES_TB } from '@/engine'
+import { View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
 import CustomSize from './CustomSize'
 import Select from './Select'
 
 interface Props {
   title: string
+  sizesTB: number[]
   sizeTB: number | null
+  /** A switch above the sizes. */
+  header: ReactNode
   onPick: (sizeTB: number) => void
   /** Adds "Empty" to the choices. */
   onEmpty?: () => void
   onClose: () => void
 }
 
-export default function SizePicker({ title, sizeTB, onPick, onEmpty, onClose }: Props): ReactNode {
-  const { t, tb } = useWords()
-  const sizes = PRESET_SIZES_TB.map((value) => ({ value, name: tb(value) }))
+export default function SizePicker({
+  title,
+  sizesTB,
+  sizeTB,
+  header,
+  onPick,
+  onEmpty,
+  onClose,
+}: Props): ReactNode {
+  const { t, driveSize } = useWords()
+  const sizes = sizesTB.map((value) => ({ value, name: driveSize(value) }))
   const empty = { value: null, name: t('bay.empty'), testID: 'option-empty' }
-  const customTB = sizes.some(({ value }) => value === sizeTB) ? null : sizeTB
+  const customTB = sizesTB.some((listed) => listed === sizeTB) ? null : sizeTB
 
   return (
     <Select<number | null>
       title={title}
+      header={<View className="mx-0.5 mb-1">{header}</View>}
       options={onEmpty ? [...sizes, empty] : sizes}
       chosen={sizeTB}
       columns={4}

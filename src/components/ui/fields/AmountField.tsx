@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react'
+import { TextInput, View } from 'react-native'
+import { useWords } from '@/lib/i18n/words'
+import { unitTyped, withoutUnit, type Unit } from '@/lib/input/readAmount'
+import AppText from '../AppText'
+import Segmented from './Segmented'
+
+const UNIT_NAMES = { TB: 'unit.tb', GB: 'unit.gb', TiB: 'unit.tib' } as const
+
+export interface Entry {
+  text: string
+  unit: Unit
+}
+
+interface Props {
+  label: string
+  entry: Entry
+  /** Offered by a switch, since a number pad has no letters. */
+  units: (keyof typeof UNIT_NAMES)[]
+  error: string | null
+  onChange: (entry: Entry) => void
+  onSubmit: () => void
+  testID: string
+  /** A button at the end of the row. */
+  children?: ReactNode
+}
+
+export default function AmountField(props: Props): ReactNode {
+  const { label, entry, units, error, onChange, onSubmit, testID, children } = props
+  const { language, t } = useWords()
+
+  return (
+    <View className="gap-1 pt-2">
+      <AppText aria-hidden kind="caption">
+        {label}
+      </AppText>
+      <View className="flex-row flex-wrap items-start gap-1.5">
+        <TextInput
+          aria-label={label}
+          accessibilityLanguage={language}
+          value={entry.text}
+          onChangeText={(text) => onChange({ ...entry, text })}
+          onSubmitEditing={onSubmit}
+          submitBehavior="submit"
+          inputMode="decimal"
+          selectTextOnFocus
+          disableFullscreenUI
+          testID={testID}
+          className={`type-section min-h-[46px] w-[24%] grow rounded-field border bg-field px-2.5 ${error ? 'border-error' : 'border-border'}`}
+        />
+        <Segmented<Unit>
+          label={t('amount.unit')}
+          options={units.map((value) => ({ value, name: t(UNIT_NAMES[value]) }))}
+          chosen={unitTyped(entry.text) ?? entry.unit}
+          onPick={(unit) => onChange({ text: withoutUnit(entry.text), unit })}
+          testID="unit"
+        />
+        {children}
+      </View>
+      {error && (
+        <AppText testID={`${testID}-error`} kind="note" className="text-error">
+          {error}
+        </AppText>
+      )}
+    </View>
+  )
+}

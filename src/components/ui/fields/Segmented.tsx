@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { choiceState } from '@/lib/a11y/states'
+import AppText from '../AppText'
+import Touchable from '../Touchable'
+
+interface Props<Value> {
+  label: string
+  options: { value: Value; name: string }[]
+  chosen: Value
+  onPick: (value: Value) => void
+  /** Each segment's is `<testID>-<value>`. */
+  testID: string
+}
+
+export default function Segmented<Value extends string>({
+  label,
+  options,
+  chosen,
+  onPick,
+  testID,
+}: Props<Value>): ReactNode {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="max-w-full flex-row flex-wrap overflow-hidden rounded-field border border-border bg-field"
+    >
+      {options.map(({ value, name }) => (
+        <Touchable
+          key={value}
+          {...choiceState(value === chosen)}
+          onPress={() => onPick(value)}
+          testID={`${testID}-${value}`}
+          className={`min-h-touch min-w-touch max-w-full grow justify-center px-2 ${value === chosen ? 'bg-accent' : 'bg-field'}`}
+        >
+          <AppText
+            kind="strong"
+            className={`text-center ${value === chosen ? 'text-on-accent' : ''}`}
+          >
+            {name}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  )
+}
