@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
-import { DRIVE_RANGE, hasGroups } from '@/engine'
-import { splitName } from '@/lib/i18n/phrases'
+import { canRebuild, DRIVE_RANGE, hasGroups, sparesOf } from '@/engine'
+import { sparesName, splitName } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import type { OpenPicker } from '@/lib/input/usePicker'
 import { TOPIC_NAMES } from '@/lib/topics/names'
@@ -21,7 +21,8 @@ interface Props {
 }
 
 export default function ClassicInputs({ oneRow, onOpen }: Props): ReactNode {
-  const { t, driveSize } = useWords()
+  const words = useWords()
+  const { t, driveSize } = words
   const config = useClassicStore()
   const { level, driveSizeTB, driveCount } = config
   const shares = oneRow ? ONE_ROW : TWO_ROWS
@@ -29,7 +30,7 @@ export default function ClassicInputs({ oneRow, onOpen }: Props): ReactNode {
 
   return (
     <StayPut through={config}>
-      <FieldGrid blank={grouped ? 0 : shares.rest}>
+      <FieldGrid blank={canRebuild(level) ? 0 : shares.rest}>
         <SelectField
           label={t('field.level')}
           share={shares.level}
@@ -56,10 +57,21 @@ export default function ClassicInputs({ oneRow, onOpen }: Props): ReactNode {
         {grouped && (
           <SelectField
             label={t('field.groups')}
-            share={shares.rest}
+            share={shares.rest / 2}
+            narrow
             value={splitName(config)}
             onOpen={(opener) => onOpen('groups', opener)}
             testID="classic-groups"
+          />
+        )}
+        {canRebuild(level) && (
+          <SelectField
+            label={t('field.spares')}
+            share={grouped ? shares.rest / 2 : shares.rest}
+            narrow={grouped}
+            value={sparesName(words, sparesOf(config))}
+            onOpen={(opener) => onOpen('spares', opener)}
+            testID="classic-spares"
           />
         )}
       </FieldGrid>

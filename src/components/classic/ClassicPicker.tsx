@@ -5,11 +5,13 @@ import DrivesPicker from './pickers/DrivesPicker'
 import GroupsPicker from './pickers/GroupsPicker'
 import LevelPicker from './pickers/LevelPicker'
 import type { PickerProps } from './pickers/props'
+import SparesPicker from './pickers/SparesPicker'
 
 const PICKERS = {
   level: LevelPicker,
   size: DriveSizePicker,
   drives: DrivesPicker,
+  spares: SparesPicker,
   groups: GroupsPicker,
 } satisfies Record<string, ComponentType<PickerProps>>
 

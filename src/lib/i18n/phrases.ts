@@ -88,3 +88,7 @@ export function amountProblem(
   const range = t('amount.range', { min: number(min), max: inUnit(max) })
   return problem === 'empty' ? range : `${t(`amount.${problem}`)} ${range}`
 }
+
+export function sparesName({ t }: Words, count: number): string {
+  return count === 0 ? t('field.noSpares') : String(count)
+}

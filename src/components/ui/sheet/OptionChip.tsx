@@ -6,7 +6,7 @@ import Touchable from '../Touchable'
 import type { OptionProps } from './option'
 
 /** Least widths, so that large text takes fewer columns. */
-const WIDTHS = { 4: 'min-w-[23.7%]', 6: 'min-w-[15.4%]' }
+const WIDTHS = { 4: 'min-w-[23.7%]', 5: 'min-w-[18.7%]', 6: 'min-w-[15.4%]' }
 
 export type Columns = keyof typeof WIDTHS
 
