@@ -2,12 +2,12 @@ import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { keepsOtherDrives, LEVEL_RULES } from '@/engine'
 import { classicSetup } from '@/stores/classicStore'
-import RatingsCard from '../result/RatingsCard'
 import ResultCard from '../result/ResultCard'
 import WideRaidzNotice from '../result/WideRaidzNotice'
 import Stowable from '../ui/Stowable'
 import ClassicErrorNotice from './ClassicErrorNotice'
 import RebuildNotice from './RebuildNotice'
+import SpeedCard from './SpeedCard'
 import DriveStrip from './strip/DriveStrip'
 
 export default function ClassicResults(): ReactNode {
@@ -28,7 +28,7 @@ export default function ClassicResults(): ReactNode {
           geometry={drawn.geometry}
           segments={drawn.result.segments}
         />
-        <RatingsCard level={config.level} />
+        <SpeedCard config={drawn.config} geometry={drawn.geometry} />
       </Stowable>
       {result.warnings.map((warning) =>
         warning.code === 'REBUILD_RISK' ? (

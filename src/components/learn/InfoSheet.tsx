@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { canRebuild } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { isLevel, METHODS, sheetOf } from '@/lib/topics/infoSheets'
 import type { Topic } from '@/lib/topics/names'
@@ -26,7 +27,14 @@ export default function InfoSheet({ topic }: Props): ReactNode {
       <Card title={t('info.uses')}>
         <AppText kind="body">{uses}</AppText>
       </Card>
-      {isLevel(topic) && <RatingsCard level={topic} />}
+      {isLevel(topic) && (
+        <RatingsCard
+          level={topic}
+          note={
+            canRebuild(topic) ? `${t('rating.weighs')} ${t('rating.load')}` : t('rating.weighs')
+          }
+        />
+      )}
       {method && (
         <Card title={t('working.title')} testID="info-method">
           {method.map((paragraph) => (

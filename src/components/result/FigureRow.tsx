@@ -4,13 +4,16 @@ import Spoken from '../ui/Spoken'
 
 interface Props {
   label: string
+  small?: boolean
   children: ReactNode
 }
 
-export default function FigureRow({ label, children }: Props): ReactNode {
+export default function FigureRow({ label, small, children }: Props): ReactNode {
   return (
-    <Spoken className="flex-row flex-wrap items-center justify-between gap-x-3">
-      <AppText kind="note" className="max-w-full">
+    <Spoken
+      className={`flex-row flex-wrap items-center justify-between ${small ? 'gap-x-1.5' : 'gap-x-3'}`}
+    >
+      <AppText kind={small ? 'caption' : 'note'} className="max-w-full">
         {label}
       </AppText>
       {children}

@@ -18,7 +18,7 @@ export default function Rating({ label, rating }: Props): ReactNode {
     <Spoken
       role="img"
       aria-label={t('rating.spoken', { label, rating, top: TOP_RATING })}
-      className="min-w-[50%] max-w-full gap-1.5"
+      className="gap-1.5 pb-1.5"
     >
       <AppText kind="note">
         {label} <AppText kind="strong">{`${rating}/${TOP_RATING}`}</AppText>

@@ -11,6 +11,8 @@ export interface NumberFormats {
   signedTB(sizeTB: number): string
   tib(sizeTiB: number): string
   percent(share: number): string
+  times(multiple: number): string
+  duration(seconds: number): string
 }
 
 /** What is neither certain nor impossible never rounds to 100% or 0%. */
@@ -52,5 +54,11 @@ export function numberFormats(locale: string, units: Catalogue['unit']): NumberF
     signedTB: (sizeTB) => withUnit(signed(sizeTB), units.tb),
     tib: (sizeTiB) => withUnit(twoDecimals(sizeTiB), units.tib),
     percent: (share) => percent(share > 0 && share < 1 ? clamp(share, UNCERTAIN) : share),
+    times: (multiple) => `${number(roundTieUp(multiple, 2))}×`,
+    duration: (seconds) => {
+      const [minutes, hours] = [roundTieUp(seconds / 60, 0), seconds / 3600]
+      if (minutes < 60) return withUnit(number(minutes), units.minute)
+      return withUnit(number(roundTieUp(hours, hours < 10 ? 1 : 0)), units.hour)
+    },
   }
 }

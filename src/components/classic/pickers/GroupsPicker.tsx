@@ -1,25 +1,21 @@
 import type { ReactNode } from 'react'
-import { calculateClassic, validGroupCounts } from '@/engine'
-import { failuresTolerated, splitName } from '@/lib/i18n/phrases'
+import { validGroupCounts } from '@/engine'
+import { splitName } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
 import { chooseSetup } from '@/stores/classicStore'
 import AppText from '../../ui/AppText'
 import Select from '../../ui/sheet/Select'
+import { describeSetup } from './describeSetup'
 import type { PickerProps } from './props'
 
 export default function GroupsPicker({ config, onClose }: PickerProps): ReactNode {
   const words = useWords()
-  const { t, tb } = words
+  const { t } = words
   const { level, driveCount } = config
   const options = validGroupCounts(level, driveCount).map((groupCount) => {
-    const result = calculateClassic({ ...config, groupCount })
-    return {
-      value: groupCount,
-      name: splitName({ ...config, groupCount }),
-      detail: failuresTolerated(words, result),
-      figure: tb(result.usableTB),
-    }
+    const setup = { ...config, groupCount }
+    return { value: groupCount, name: splitName(setup), ...describeSetup(words, setup) }
   })
 
   return (

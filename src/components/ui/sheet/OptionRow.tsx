@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import { choiceState } from '@/lib/a11y/states'
 import { NO_FIGURE } from '@/lib/i18n/words'
 import AppText from '../AppText'
@@ -13,7 +12,7 @@ interface Props extends OptionProps {
 }
 
 export default function OptionRow(props: Props): ReactNode {
-  const { name, detail, figure, chosen, framed, onPress, onLayout, testID } = props
+  const { name, detail, caution, figure, note, chosen, framed, onPress, onLayout, testID } = props
   const color = chosen ? 'text-accent' : figure === null ? 'text-muted' : ''
   return (
     <Touchable
@@ -21,18 +20,22 @@ export default function OptionRow(props: Props): ReactNode {
       onPress={onPress}
       onLayout={onLayout}
       testID={testID}
-      className={`min-h-[46px] flex-row flex-wrap content-center items-center justify-end gap-x-2 border-border ${framed ? 'grow rounded-card border bg-card px-3.5 py-2.5' : 'border-t py-1'}`}
+      className={`min-h-[46px] flex-row flex-wrap content-center items-center justify-end gap-x-2 border-border ${framed ? 'grow rounded-card border bg-card px-3.5 py-2.5' : 'border-t py-1.5'}`}
     >
-      <View className="min-w-[55%] flex-1">
-        <AppText kind="value" className={color}>
-          {name}
-        </AppText>
-        {detail && <AppText kind="caption">{detail}</AppText>}
-      </View>
+      <AppText kind="value" className={`min-w-[50%] flex-1 ${color}`}>
+        {name}
+        {detail && <AppText kind="caption">{`\n${detail}`}</AppText>}
+        {caution && <AppText kind="caption" className="text-caution">{`\n${caution}`}</AppText>}
+      </AppText>
       {chosen && <Icon name="tick" color="accent" />}
       {figure !== undefined && (
-        <AppText aria-hidden={figure === null} kind="value" className={`max-w-full ${color}`}>
+        <AppText
+          aria-hidden={figure === null}
+          kind="value"
+          className={`max-w-full text-right ${color}`}
+        >
           {figure ?? NO_FIGURE}
+          {note && <AppText kind="caption">{`\n${note}`}</AppText>}
         </AppText>
       )}
     </Touchable>

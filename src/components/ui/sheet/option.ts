@@ -4,8 +4,11 @@ import type { LayoutChangeEvent } from 'react-native'
 export interface Choice {
   name: string
   detail?: string
+  caution?: string
   /** Null marks a choice that has no figure because it cannot run. */
   figure?: string | null
+  /** Under the figure. */
+  note?: string
   /** In place of the text, where that alone would not make sense aloud. */
   spoken?: string
 }

@@ -1,0 +1,26 @@
+import { calculateClassic, nearestValid, speedOf, type ClassicConfig } from '@/engine'
+import { classicReason, failuresTolerated } from '@/lib/i18n/phrases'
+import type { Words } from '@/lib/i18n/words'
+import type { Choice } from '../../ui/sheet/option'
+
+/** What a row of the level or groups picker says of its setup. */
+export function describeSetup(
+  words: Words,
+  config: ClassicConfig,
+  ...facts: string[]
+): Omit<Choice, 'name'> {
+  const { t, tb, tib, times } = words
+  const result = calculateClassic(config)
+  if (result.error) return { detail: classicReason(words, config, result.error), figure: null }
+
+  const lines = [[failuresTolerated(words, result), ...facts].join(' · ')]
+  if (result.openZfsTiB !== null)
+    lines.unshift(t('picker.inZfsList', { size: tib(result.openZfsTiB) }))
+  return {
+    detail: lines.join('\n'),
+    figure: tb(result.usableTB),
+    note: t('picker.writes', {
+      times: times(speedOf(config.level, nearestValid(config).geometry).writes),
+    }),
+  }
+}
