@@ -23,7 +23,7 @@ export default function ClassicScreen(): ReactNode {
   const { shown, open, close } = usePicker<ClassicPickerName>()
   useAnnouncement(CLASSIC_ANNOUNCEMENT)
 
-  const title = <ClassicTitle onInfo={show} />
+  const title = <ClassicTitle onTarget={(opener) => open('target', opener)} onInfo={show} />
 
   return (
     <>

@@ -6,13 +6,15 @@ import GroupsPicker from './pickers/GroupsPicker'
 import LevelPicker from './pickers/LevelPicker'
 import type { PickerProps } from './pickers/props'
 import SparesPicker from './pickers/SparesPicker'
+import TargetPicker from './pickers/TargetPicker'
 
 const PICKERS = {
   level: LevelPicker,
   size: DriveSizePicker,
   drives: DrivesPicker,
-  spares: SparesPicker,
   groups: GroupsPicker,
+  spares: SparesPicker,
+  target: TargetPicker,
 } satisfies Record<string, ComponentType<PickerProps>>
 
 export type ClassicPickerName = keyof typeof PICKERS

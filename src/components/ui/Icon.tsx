@@ -9,6 +9,7 @@ import forward from '@/icons/forward.svg'
 import info from '@/icons/info.svg'
 import minus from '@/icons/minus.svg'
 import plus from '@/icons/plus.svg'
+import target from '@/icons/target.svg'
 import tick from '@/icons/tick.svg'
 import warning from '@/icons/warning.svg'
 import type { Palette } from '@/lib/theme/palette'
@@ -25,6 +26,7 @@ const DRAWINGS = {
   info,
   minus,
   plus,
+  target,
   tick,
   warning,
 }

@@ -11,15 +11,18 @@ interface Props {
   /** The level or system that the info button explains. */
   topic?: Topic
   onInfo?: (topic: Topic) => void
+  /** A button before the info button. */
+  children?: ReactNode
 }
 
-export default function TabTitle({ tab, topic, onInfo }: Props): ReactNode {
+export default function TabTitle({ tab, topic, onInfo, children }: Props): ReactNode {
   const { t } = useWords()
   return (
-    <View className="-mb-1 -mr-2 mt-2 min-h-touch flex-row items-center justify-between wide:mr-0">
-      <AppText role="heading" kind="title" className="shrink">
+    <View className="-mb-1 -mr-2 mt-2 min-h-touch flex-row flex-wrap items-center justify-end gap-x-1 wide:mr-0">
+      <AppText role="heading" kind="title" className="max-w-full grow">
         {t(`tab.${tab}`)}
       </AppText>
+      {children}
       {topic && (
         <IconButton
           icon="info"
