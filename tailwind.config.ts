@@ -23,17 +23,18 @@ const heavy = font('Inter_800ExtraBold', '800')
 const ink = 'var(--ink)'
 const secondary = 'var(--secondary)'
 
+// Each line height comes to whole points, so that a measured card is exactly as tall as it is.
 const TEXT_STYLES = {
   '.type-hero': { ...heavy, fontSize: '40px', color: ink },
   '.type-title': { ...heavy, fontSize: '26px', color: ink },
   '.type-figure': { ...bold, fontSize: '20px', color: ink },
   '.type-section': { ...bold, fontSize: '16px', color: ink },
   '.type-value': { ...bold, fontSize: '15px', color: ink },
-  '.type-body': { ...regular, fontSize: '15px', lineHeight: '1.45', color: ink },
-  '.type-note': { ...regular, fontSize: '13px', lineHeight: '1.35', color: secondary },
+  '.type-body': { ...regular, fontSize: '15px', lineHeight: '1.467', color: ink },
+  '.type-note': { ...regular, fontSize: '13px', lineHeight: '1.385', color: secondary },
   '.type-strong': { ...bold, fontSize: '13px', color: ink },
   '.type-caption': { ...regular, fontSize: '12px', color: secondary },
-  '.type-tiny': { ...regular, fontSize: '11px', lineHeight: '1.25', color: secondary },
+  '.type-tiny': { ...regular, fontSize: '11px', lineHeight: '1.273', color: secondary },
 }
 
 const WEB_STYLES = {

@@ -1,5 +1,4 @@
 import { useRef, type ReactNode } from 'react'
-import type { ScrollView } from 'react-native'
 import { TOPIC_NAMES, type Topic } from '@/lib/topics/names'
 import { markPlace, placeIn } from '@/stores/readingStore'
 import BackTitle from '../ui/panes/BackTitle'
@@ -14,24 +13,20 @@ interface Props {
 
 /** A rotation moves the sheet between a screen and a pane, so its place is kept outside it. */
 export default function InfoPane({ topic, onBack }: Props): ReactNode {
-  const scroller = useRef<ScrollView>(null)
   const height = useRef(0)
 
   return (
     <Pane
       side={onBack ? 'first' : 'second'}
       header={<BackTitle title={TOPIC_NAMES[topic]} onBack={onBack} />}
-      scrolling={{
-        ref: scroller,
-        onScroll: ({ nativeEvent: { contentOffset, contentSize } }) => {
-          // A scroll that comes with a new height is the layout's doing, not the reader's.
-          if (Math.abs(contentSize.height - height.current) < 1)
-            markPlace(topic, contentOffset.y / contentSize.height)
-        },
-        onContentSizeChange: (_width, newHeight) => {
-          height.current = newHeight
-          scroller.current?.scrollTo({ y: placeIn(topic) * newHeight, animated: false })
-        },
+      onScroll={({ contentOffset, contentSize }) => {
+        // A scroll that comes with a new height is the layout's doing, not the reader's.
+        if (Math.abs(contentSize.height - height.current) <= 1)
+          markPlace(topic, contentOffset.y / contentSize.height)
+      }}
+      offsetFor={(newHeight) => {
+        height.current = newHeight
+        return placeIn(topic) * newHeight
       }}
     >
       <InfoSheet topic={topic} />

@@ -8,6 +8,7 @@ import Card from '../ui/Card'
 import FieldGrid from '../ui/fields/FieldGrid'
 import SelectField from '../ui/fields/SelectField'
 import Stepper from '../ui/fields/Stepper'
+import StayPut from '../ui/panes/StayPut'
 import { confirmRemoval } from './confirmRemoval'
 import type { NasPickerName } from './NasPicker'
 
@@ -24,33 +25,35 @@ export default function NasInputs({ onOpen }: Props): ReactNode {
   const { maxBays, parityRange } = SYSTEM_RULES[system]
 
   return (
-    <Card>
-      <FieldGrid blank={parityRange ? 0 : 50}>
-        <SelectField
-          label={t('field.system')}
-          value={TOPIC_NAMES[system]}
-          share={100}
-          onOpen={(opener) => onOpen('system', opener)}
-          testID="nas-system"
-        />
-        <Stepper
-          label={t('field.bays')}
-          value={bays.length}
-          range={{ min: BAY_RANGE.min, max: maxBays }}
-          onStep={(by) => stepBays(by, confirmRemoval(words))}
-          repeatsDown={!full}
-          testID="nas-bays"
-        />
-        {parityRange && (
-          <Stepper
-            label={t('field.parity')}
-            value={parityOf(config)}
-            range={parityRange}
-            onStep={stepParity}
-            testID="nas-parity"
+    <StayPut through={config}>
+      <Card>
+        <FieldGrid blank={parityRange ? 0 : 50}>
+          <SelectField
+            label={t('field.system')}
+            value={TOPIC_NAMES[system]}
+            share={100}
+            onOpen={(opener) => onOpen('system', opener)}
+            testID="nas-system"
           />
-        )}
-      </FieldGrid>
-    </Card>
+          <Stepper
+            label={t('field.bays')}
+            value={bays.length}
+            range={{ min: BAY_RANGE.min, max: maxBays }}
+            onStep={(by) => stepBays(by, confirmRemoval(words))}
+            repeatsDown={!full}
+            testID="nas-bays"
+          />
+          {parityRange && (
+            <Stepper
+              label={t('field.parity')}
+              value={parityOf(config)}
+              range={parityRange}
+              onStep={stepParity}
+              testID="nas-parity"
+            />
+          )}
+        </FieldGrid>
+      </Card>
+    </StayPut>
   )
 }

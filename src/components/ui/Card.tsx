@@ -23,7 +23,7 @@ export default function Card({ title, tone = 'plain', testID, ref, children }: P
       ref={ref}
       tabIndex={ref ? -1 : undefined}
       testID={testID}
-      className={`gap-2 rounded-card border p-3.5 web:outline-none ${TONES[tone]}`}
+      className={`grow gap-2 rounded-card border p-3.5 web:outline-none ${TONES[tone]}`}
     >
       {title !== undefined && (
         <AppText role="heading" kind="section">

@@ -1,8 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react'
-import { View, type ScrollView } from 'react-native'
+import { View } from 'react-native'
 import { usePanes } from '@/lib/layout/usePanes'
 import Pane from './Pane'
-import { paneScroll, PaneScrollContext } from './paneScroll'
 
 /** From the top of the result card to the top of its figures. */
 const FIGURES_INSET = 34
@@ -25,8 +24,6 @@ export default function ResultsPane({
   children,
 }: Props): ReactNode {
   const { twoPanes, first, second } = usePanes()
-  const [scroller, setScroller] = useState<ScrollView | null>(null)
-  const [content, setContent] = useState<View | null>(null)
   const [away, setAway] = useState(false)
   const titleHeight = useRef(0)
 
@@ -44,21 +41,17 @@ export default function ResultsPane({
       side={twoPanes ? 'second' : 'first'}
       banner={banner}
       dock={dock}
-      scrolling={{
-        ref: setScroller,
-        onScroll: ({ nativeEvent }) =>
-          setAway(nativeEvent.contentOffset.y > titleHeight.current + FIGURES_INSET),
-      }}
+      onScroll={({ contentOffset }) =>
+        setAway(contentOffset.y > titleHeight.current + FIGURES_INSET)
+      }
     >
-      <View ref={setContent} collapsable={false} className="gap-2">
-        <View
-          className="min-h-1"
-          onLayout={({ nativeEvent }) => (titleHeight.current = nativeEvent.layout.height)}
-        >
-          {title}
-        </View>
-        <PaneScrollContext value={paneScroll(scroller, content)}>{children}</PaneScrollContext>
+      <View
+        className="min-h-1"
+        onLayout={({ nativeEvent }) => (titleHeight.current = nativeEvent.layout.height)}
+      >
+        {title}
       </View>
+      {children}
     </Pane>
   )
 }
