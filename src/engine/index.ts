@@ -37,6 +37,7 @@ export {
   mostCommonSize,
   withBayCount,
   withBaySize,
+  type Fill,
 } from './nas/bays'
 export { calculateNas } from './nas/calculate'
 export { compareSystems, differenceFrom, type Comparison, type Difference } from './nas/compare'

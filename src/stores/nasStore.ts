@@ -1,4 +1,5 @@
 import { create } from 'zustand'
+import { shallow } from 'zustand/shallow'
 import {
   BAY_RANGE,
   baysOf,
@@ -9,7 +10,7 @@ import {
   withBayCount,
   withBaySize,
 } from '@/engine'
-import type { Bay, Drive, NasConfig } from '@/engine'
+import type { Bay, Drive, Fill, NasConfig } from '@/engine'
 import { change } from './change'
 import { derive } from './derive'
 
@@ -28,9 +29,10 @@ export function changeNas(changes: Partial<NasConfig>): void {
   change(useNasStore, changes)
 }
 
-export function setBaySize(index: number, sizeTB: number | null): void {
+export function setBaySize(index: number, sizeTB: number | null, fill?: Fill): void {
   const { bays } = useNasStore.getState()
-  if (bays[index].sizeTB !== sizeTB) changeNas({ bays: withBaySize(bays, index, sizeTB) })
+  const filled = withBaySize(bays, index, sizeTB, fill)
+  if (!shallow(filled, bays)) changeNas({ bays: filled })
 }
 
 /** Steps from the count that is shown, which the system may have held below the stored one. */

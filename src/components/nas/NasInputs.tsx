@@ -40,6 +40,7 @@ export default function NasInputs({ onOpen }: Props): ReactNode {
             value={bays.length}
             range={{ min: BAY_RANGE.min, max: maxBays }}
             onStep={(by) => stepBays(by, confirmRemoval(words))}
+            onOpen={(opener) => onOpen('bays', opener)}
             repeatsDown={!full}
             testID="nas-bays"
           />

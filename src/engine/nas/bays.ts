@@ -18,8 +18,18 @@ export function sizesLargestFirst(bays: Bay[]): number[] {
     .sort((a, b) => b - a)
 }
 
-export function withBaySize(bays: Bay[], index: number, sizeTB: number | null): Bay[] {
-  return bays.map((bay) => (bay.index === index ? { index, sizeTB } : bay))
+/** Which bays take a size: the one named, the empty ones too, or all. */
+export type Fill = 'one' | 'empty' | 'all'
+
+export function withBaySize(
+  bays: Bay[],
+  index: number,
+  sizeTB: number | null,
+  fill: Fill = 'one',
+): Bay[] {
+  const takesIt = (bay: Bay): boolean =>
+    bay.index === index || fill === 'all' || (fill === 'empty' && bay.sizeTB === null)
+  return bays.map((bay) => (takesIt(bay) && bay.sizeTB !== sizeTB ? { ...bay, sizeTB } : bay))
 }
 
 /** New bays are empty. Empty bays go first, from the end; then the last drives. */
