@@ -32,6 +32,7 @@ export { workingOf, type Drives, type ZfsWorking } from './classic/working'
 
 export {
   baysOf,
+  countBySize,
   drivesBeyond,
   drivesIn,
   mostCommonSize,

@@ -55,10 +55,13 @@ export function withAtLeastDrives(bays: Bay[], count: number): Bay[] {
   )
 }
 
-/** On a tie, the larger. */
-export function mostCommonSize(drives: Drive[]): number {
+/** Each size with its number of drives: the most common first, and on a tie the larger. */
+export function countBySize(drives: Drive[]): [sizeTB: number, count: number][] {
   const counts = new Map<number, number>()
   for (const { sizeTB } of drives) counts.set(sizeTB, (counts.get(sizeTB) ?? 0) + 1)
-  const [commonest] = [...counts].sort((a, b) => b[1] - a[1] || b[0] - a[0])
-  return commonest ? commonest[0] : FIRST_DRIVE_TB
+  return [...counts].sort((a, b) => b[1] - a[1] || b[0] - a[0])
+}
+
+export function mostCommonSize(drives: Drive[]): number {
+  return countBySize(drives)[0]?.[0] ?? FIRST_DRIVE_TB
 }
