@@ -6,6 +6,7 @@ import {
   drivesBeyond,
   findBiggestUpgrade,
   realLimitOf,
+  realUpgradeOf,
   withBayCount,
 } from '@/engine'
 import { nas, sizesOf, times } from '../support/configs'
@@ -151,3 +152,16 @@ test.each([
   [nas('UNRAID', times(29, 10)), null],
   [nas('SNAPRAID', times(30, 10)), null],
 ])("the real product's limit (%#)", (config, limit) => expect(realLimitOf(config)).toEqual(limit))
+
+test.each([
+  [nas('SHR2', [4, 4, 8, 8]), 4, 0],
+  [nas('SHR2', [2, 2, 6, 8, 8, null]), 8, 10],
+  [nas('UNRAID', [...times(28, 10), 2, null]), 10, 8],
+  [nas('SHR2', [4, 8, 8, 8]), 4, undefined],
+])(
+  'what the biggest upgrade gains by the formula, and within a limit (%#)',
+  (config, gainTB, realTB) => {
+    const upgrade = findBiggestUpgrade(config)
+    expect([upgrade.gainTB, realUpgradeOf(config, upgrade)?.gainTB]).toEqual([gainTB, realTB])
+  },
+)

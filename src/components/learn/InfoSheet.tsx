@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { canRebuild } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import { isLevel, METHODS, sheetOf } from '@/lib/topics/infoSheets'
+import { isLevel, methodOf, sheetOf } from '@/lib/topics/infoSheets'
 import type { Topic } from '@/lib/topics/names'
 import RatingsCard from '../result/RatingsCard'
 import AppText from '../ui/AppText'
@@ -15,7 +15,7 @@ interface Props {
 export default function InfoSheet({ topic }: Props): ReactNode {
   const { t } = useWords()
   const { overview, pros, cons, uses } = t(`topic.${sheetOf(topic)}`, { returnObjects: true })
-  const method = METHODS[topic]
+  const method = methodOf(topic)
 
   return (
     <>
@@ -35,7 +35,7 @@ export default function InfoSheet({ topic }: Props): ReactNode {
           }
         />
       )}
-      {method && (
+      {method.length > 0 && (
         <Card title={t('working.title')} testID="info-method">
           {method.map((paragraph) => (
             <AppText key={paragraph} kind="body">

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
-import { SYSTEM_RULES, type NasConfig, type NasResult } from '@/engine'
-import { failuresTolerated, nasReason } from '@/lib/i18n/phrases'
+import { realLimitOf, SYSTEM_RULES, type NasConfig, type NasResult } from '@/engine'
+import { failuresTolerated, nasReason, realLimitNote } from '@/lib/i18n/phrases'
 import { useWords, type Words } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
 import OptionRow from '../ui/sheet/OptionRow'
@@ -14,10 +14,12 @@ interface Props {
 
 export default function ComparisonRow({ config, result, chosen, onPress }: Props): ReactNode {
   const words = useWords()
+  const limit = realLimitOf(config)
   return (
     <OptionRow
       name={TOPIC_NAMES[config.system]}
       detail={describe(words, config, result)}
+      caution={limit ? realLimitNote(words, limit) : undefined}
       figure={result.valid ? words.tb(result.usableTB) : null}
       chosen={chosen}
       framed
@@ -38,8 +40,8 @@ function describe(words: Words, config: NasConfig, result: NasResult): string {
   const lines = [facts.join(' · ')]
   if (zfsEstimateTiB !== null && openZfsTiB !== null) {
     lines.push(
-      t('field.spoken', { label: t('result.zfsEstimate'), value: tib(zfsEstimateTiB) }),
       t('field.spoken', { label: t('result.openZfs'), value: tib(openZfsTiB) }),
+      t('field.spoken', { label: t('result.zfsEstimate'), value: tib(zfsEstimateTiB) }),
     )
   }
   return lines.join('\n')

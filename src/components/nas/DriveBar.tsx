@@ -17,7 +17,7 @@ interface Props {
 }
 
 function DriveBar({ number, driveTB, largestTB, segments, half }: Props): ReactNode {
-  const { t, tb } = useWords()
+  const { t, tb, driveSize } = useWords()
 
   return (
     <View className={`flex-row gap-1 px-1.5 ${half ? 'w-1/2' : 'w-full pb-1.5'}`}>
@@ -30,7 +30,12 @@ function DriveBar({ number, driveTB, largestTB, segments, half }: Props): ReactN
             <Spoken
               key={role}
               role="img"
-              aria-label={t('drive.spoken', { number, size: tb(sizeTB), role: t(`role.${role}`) })}
+              aria-label={t(sizeTB === driveTB ? 'drive.spoken' : 'drive.spokenPart', {
+                number,
+                size: driveSize(driveTB),
+                role: t(`role.${role}`),
+                part: tb(sizeTB),
+              })}
               className={`overflow-hidden rounded-sm border ${half ? 'h-2.5' : 'h-3'} ${ROLE_FRAMES[role]}`}
               style={{ width: `${(sizeTB / driveTB) * 100}%` }}
             >

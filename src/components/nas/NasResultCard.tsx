@@ -1,19 +1,23 @@
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
-import { calculateNas, differenceFrom, drivesIn, SYSTEM_RULES } from '@/engine'
+import { calculateNas, differenceFrom, drivesIn, realLimitOf, SYSTEM_RULES } from '@/engine'
+import { realLimitNote } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { useBaselineStore } from '@/stores/baselineStore'
 import { nasSetup } from '@/stores/nasStore'
 import Figure from '../result/Figure'
 import FigureRow from '../result/FigureRow'
 import ResultCard from '../result/ResultCard'
+import AppText from '../ui/AppText'
 import NeverShorter from '../ui/NeverShorter'
 import BaselineChange from './BaselineChange'
 
 export default function NasResultCard(): ReactNode {
-  const { t, tb } = useWords()
+  const words = useWords()
+  const { t, tb } = words
   const { config, result } = useStore(nasSetup)
   const baseline = useBaselineStore()
+  const limit = realLimitOf(config)
   const difference = baseline && differenceFrom(calculateNas(baseline.config), result)
 
   return (
@@ -23,6 +27,11 @@ export default function NasResultCard(): ReactNode {
           <Figure testID="nas-unused">{result.valid && tb(result.unusedTB)}</Figure>
         </FigureRow>
         {difference && <BaselineChange difference={difference} />}
+        {limit && (
+          <AppText testID="nas-limit" kind="strong" className="pt-1 text-caution">
+            {realLimitNote(words, limit)}
+          </AppText>
+        )}
       </ResultCard>
     </NeverShorter>
   )

@@ -1,6 +1,6 @@
-import type { NasConfig } from '../types'
-import { toTB } from '../units'
-import { sizesLargestFirst } from './bays'
+import type { NasConfig, Upgrade } from '../types'
+import { toGB, toTB } from '../units'
+import { sizesLargestFirst, withBaySize } from './bays'
 import { findNasError } from './errors'
 import { parityOf, usableGBOf } from './systems'
 
@@ -35,4 +35,18 @@ export function realLimitOf(config: NasConfig): RealLimit | null {
   if (system === 'UNRAID')
     return atMost('TOO_MANY_DATA_DRIVES', UNRAID_MOST_DATA_DRIVES, parityOf(config))
   return null
+}
+
+/** The limit that a purchase would run into, and what it would gain within it. */
+export function realUpgradeOf(
+  config: NasConfig,
+  { bayIndex, newSizeTB }: Upgrade,
+): { limit: RealLimit; gainTB: number } | null {
+  const limit = realLimitOf({ ...config, bays: withBaySize(config.bays, bayIndex, newSizeTB) })
+  if (!limit) return null
+  const before = realLimitOf(config)
+  const beforeGB = before
+    ? toGB(before.usableTB)
+    : usableGBOf(config, sizesLargestFirst(config.bays))
+  return { limit, gainTB: toTB(toGB(limit.usableTB) - beforeGB) }
 }

@@ -1,4 +1,4 @@
-import { keepsOtherDrives } from '@/engine'
+import { keepsOtherDrives, parityOf } from '@/engine'
 import type {
   ClassicConfig,
   ClassicError,
@@ -6,6 +6,7 @@ import type {
   NasConfig,
   NasError,
   Range,
+  RealLimit,
   Result,
 } from '@/engine'
 import type { Problem } from '../input/readAmount'
@@ -40,7 +41,9 @@ export function classicReason({ t }: Words, config: ClassicConfig, error: Classi
 }
 
 export function nasReason({ t }: Words, config: NasConfig, error: NasError): string {
-  return t(`nasError.${error.code}`, { system: TOPIC_NAMES[config.system], count: error.limit })
+  const parity = parityOf(config)
+  const code = error.code === 'TOO_FEW_DRIVES' && parity > 0 ? 'TOO_FEW_FOR_PARITY' : error.code
+  return t(`nasError.${code}`, { system: TOPIC_NAMES[config.system], count: error.limit, parity })
 }
 
 export function arrayStatus({ t }: Words, { lostGroups }: FailureOutcome): string {
@@ -91,4 +94,8 @@ export function amountProblem(
 
 export function sparesName({ t }: Words, count: number): string {
   return count === 0 ? t('field.noSpares') : String(count)
+}
+
+export function realLimitNote({ t, tb }: Words, { code, drives, usableTB }: RealLimit): string {
+  return t(`realLimit.${code}`, { count: drives, usable: tb(usableTB) })
 }

@@ -5,26 +5,43 @@ import type { Topic } from './names'
 type Sheet = keyof Catalogue['topic']
 type MethodParagraph = keyof Catalogue['method']
 
-const ZFS_FIGURES = ['zfsEstimate', 'openZfs'] as const
+const ZFS_FIGURES = ['openZfs', 'zfsEstimate', 'raidzMinimum'] as const
 const CLASSIC_RAIDZ: MethodParagraph[] = ['raidzGroups', ...ZFS_FIGURES]
-const NAS_RAIDZ: MethodParagraph[] = ['raidzMixed', ...ZFS_FIGURES, 'newPool']
+const NAS_RAIDZ: MethodParagraph[] = ['raidzMixed', ...ZFS_FIGURES]
 
-/** The paragraphs of each sheet's "How it's calculated". */
-export const METHODS: Partial<Record<Topic, MethodParagraph[]>> = {
+/** What a system requires of an existing pool. Btrfs and SnapRAID take any drive. */
+export const GROWTH_RULES: Partial<Record<Topic, MethodParagraph>> = {
+  SHR: 'growShr',
+  SHR2: 'growShr',
+  SYN_RAID1: 'growSynology',
+  SYN_RAID5: 'growSynology',
+  SYN_RAID6: 'growSynology',
+  UNRAID: 'growUnraid',
+  RAIDZ1: 'growRaidz',
+  RAIDZ2: 'growRaidz',
+  RAIDZ3: 'growRaidz',
+}
+
+const METHODS: Partial<Record<Topic, MethodParagraph[]>> = {
   Z1: CLASSIC_RAIDZ,
   Z2: CLASSIC_RAIDZ,
   Z3: CLASSIC_RAIDZ,
-  SHR: ['shr', 'newPool'],
-  SHR2: ['shr2', 'newPool'],
-  SYN_RAID1: ['synologyRaid1', 'newPool'],
-  SYN_RAID5: ['synologyRaid5', 'newPool'],
-  SYN_RAID6: ['synologyRaid6', 'newPool'],
-  UNRAID: ['unraid', 'newPool'],
+  SHR: ['shr'],
+  SHR2: ['shr2'],
+  SYN_RAID1: ['synologyRaid1'],
+  SYN_RAID5: ['synologyRaid5'],
+  SYN_RAID6: ['synologyRaid6'],
+  UNRAID: ['unraid'],
   RAIDZ1: NAS_RAIDZ,
   RAIDZ2: NAS_RAIDZ,
   RAIDZ3: NAS_RAIDZ,
-  SNAPRAID: ['snapraid', 'newPool'],
-  BTRFS_RAID1: ['btrfs', 'newPool'],
+  SNAPRAID: ['snapraid'],
+  BTRFS_RAID1: ['btrfs'],
+}
+
+/** The paragraphs of a sheet's "How it's calculated". */
+export function methodOf(topic: Topic): MethodParagraph[] {
+  return [METHODS[topic] ?? [], GROWTH_RULES[topic] ?? []].flat()
 }
 
 /** RAID-Z reads the same on Classic and NAS; only its method differs. */
