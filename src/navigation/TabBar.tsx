@@ -6,14 +6,16 @@ import { TABS, type Tab } from '@/lib/layout/routes'
 import { usePanes } from '@/lib/layout/usePanes'
 import TabButton from './TabButton'
 
+const FLOATING_MARGIN = 6
+
 interface Props {
   index: number
   onPick: (tab: Tab) => void
 }
 
-/** With two panes it lies under the first alone, which keeps the middle tab off the fold. */
+/** With two panes it is a card under the first alone, which keeps the middle tab off the fold. */
 export default function TabBar({ index, onPick }: Props): ReactNode {
-  const { twoPanes } = usePanes()
+  const { twoPanes, first } = usePanes()
   const { left, right, bottom } = useSafeAreaInsets()
   const reportHeight = use(BottomTabBarHeightCallbackContext)
 
@@ -21,12 +23,19 @@ export default function TabBar({ index, onPick }: Props): ReactNode {
     <View
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       testID="tab-bar"
-      className="wide:absolute wide:bottom-0 wide:left-0 wide:w-1/2 wide:pr-gutter"
+      className="bg-page wide:absolute wide:bottom-0 wide:left-0 wide:w-1/2"
+      style={
+        twoPanes && {
+          ...first,
+          paddingTop: FLOATING_MARGIN,
+          paddingBottom: Math.max(bottom, FLOATING_MARGIN),
+        }
+      }
     >
       <View
         role="tablist"
-        className="flex-row justify-around border-t border-border bg-page"
-        style={{ paddingLeft: left, paddingRight: twoPanes ? 0 : right, paddingBottom: bottom }}
+        className="flex-row justify-around border-t border-border wide:rounded-sheet wide:border wide:bg-card"
+        style={!twoPanes && { paddingLeft: left, paddingRight: right, paddingBottom: bottom }}
       >
         {TABS.map((tab, position) => (
           <TabButton key={tab} tab={tab} active={position === index} onPick={onPick} />
