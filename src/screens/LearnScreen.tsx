@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
+import Basics from '@/components/learn/Basics'
 import Disclaimers from '@/components/learn/Disclaimers'
 import InfoPane from '@/components/learn/InfoPane'
 import LanguagePicker from '@/components/learn/LanguagePicker'
 import TopicList from '@/components/learn/TopicList'
 import { useInfoPane } from '@/components/learn/useInfoPane'
-import Card from '@/components/ui/Card'
 import FieldGrid from '@/components/ui/fields/FieldGrid'
 import SelectField from '@/components/ui/fields/SelectField'
 import Pane from '@/components/ui/panes/Pane'
@@ -30,19 +30,19 @@ export default function LearnScreen(): ReactNode {
     <Screen>
       <Pane>
         <TabTitle tab="learn" />
+        <FieldGrid>
+          <SelectField
+            label={t('learn.language')}
+            value={languageName(words, language)}
+            share={100}
+            icon="globe"
+            onOpen={(opener) => open('language', opener)}
+            testID="learn-language"
+          />
+        </FieldGrid>
+        <Basics />
         <TopicList title={t('learn.levels')} topics={LEVELS} shown={topic} onOpen={show} />
         <TopicList title={t('learn.systems')} topics={SYSTEMS} shown={topic} onOpen={show} />
-        <Card>
-          <FieldGrid>
-            <SelectField
-              label={t('learn.language')}
-              value={languageName(words, language)}
-              share={100}
-              onOpen={(opener) => open('language', opener)}
-              testID="learn-language"
-            />
-          </FieldGrid>
-        </Card>
         <Disclaimers />
       </Pane>
       {topic && <InfoPane key={topic} topic={topic} />}

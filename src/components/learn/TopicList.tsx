@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { openState } from '@/lib/a11y/states'
 import { useWords } from '@/lib/i18n/words'
 import { sheetOf } from '@/lib/topics/infoSheets'
 import { TOPIC_NAMES, type Topic } from '@/lib/topics/names'
@@ -24,6 +25,7 @@ export default function TopicList({ title, topics, shown, onOpen }: Props): Reac
         {topics.map((topic) => (
           <Touchable
             key={topic}
+            {...(shown && openState(topic === shown))}
             onPress={() => onOpen(topic)}
             testID={`learn-${topic}`}
             className="min-h-touch flex-row items-center gap-2 border-t border-border py-2"

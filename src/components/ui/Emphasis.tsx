@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react'
-import AppText from './AppText'
+import AppText, { type TextKind } from './AppText'
 
 interface Props {
   /** A whole translated sentence, with <b></b> around the one part that stands out. */
   text: string
+  kind?: TextKind
 }
 
-export default function Emphasis({ text }: Props): ReactNode {
+export default function Emphasis({ text, kind = 'value' }: Props): ReactNode {
   const [before, strong, after] = text.split(/<\/?b>/)
   return (
     <>
       {before}
-      <AppText kind="value">{strong}</AppText>
+      <AppText kind={kind}>{strong}</AppText>
       {after}
     </>
   )

@@ -6,6 +6,7 @@ import cross from '@/icons/cross.svg'
 import down from '@/icons/down.svg'
 import enclosure from '@/icons/enclosure.svg'
 import forward from '@/icons/forward.svg'
+import globe from '@/icons/globe.svg'
 import info from '@/icons/info.svg'
 import minus from '@/icons/minus.svg'
 import plus from '@/icons/plus.svg'
@@ -23,6 +24,7 @@ const DRAWINGS = {
   down,
   enclosure,
   forward,
+  globe,
   info,
   minus,
   plus,

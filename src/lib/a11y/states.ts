@@ -11,3 +11,8 @@ export function choiceState(chosen: boolean): AccessibilityProps {
     ? { role: 'button', 'aria-selected': chosen }
     : { role: 'radio', 'aria-checked': chosen }
 }
+
+/** The row whose page is open beside it. A browser allows no `aria-selected` on a button. */
+export function openState(open: boolean): object {
+  return { [Platform.OS === 'web' ? 'aria-current' : 'aria-selected']: open }
+}
