@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { validGroupCounts } from '@/engine'
+import { LEVEL_RULES, validGroupCounts } from '@/engine'
 import { splitName } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
@@ -20,7 +20,7 @@ export default function GroupsPicker({ config, onClose }: PickerProps): ReactNod
 
   return (
     <Select
-      title={t('field.groups')}
+      title={t(LEVEL_RULES[level].raidz ? 'picker.vdevs' : 'picker.spans')}
       subtitle={t('picker.splitKey')}
       header={
         options.length === 0 && (
