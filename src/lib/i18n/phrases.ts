@@ -59,7 +59,9 @@ export function arrayOutlook({ t }: Words, config: ClassicConfig, outcome: Failu
       : t('strip.someFatal', { count: fatalDrives })
   }
   if (groups > 1)
-    return t('strip.groupLost', { numbers: lostGroups.map((group) => group + 1).join(', ') })
+    return t(lostGroups.length === 1 ? 'strip.groupLost' : 'strip.groupsLost', {
+      numbers: lostGroups.map((group) => group + 1).join(', '),
+    })
   return t(keepsOtherDrives(config, failures) ? 'strip.partlyLost' : 'strip.allLost')
 }
 

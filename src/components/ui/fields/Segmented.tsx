@@ -32,12 +32,9 @@ export default function Segmented<Value extends string>({
           {...choiceState(value === chosen)}
           onPress={() => onPick(value)}
           testID={`${testID}-${value}`}
-          className={`min-h-touch min-w-touch max-w-full grow justify-center px-2 ${value === chosen ? 'bg-accent' : 'bg-field'}`}
+          className={`min-h-touch min-w-touch max-w-full grow justify-center px-2 ${value === chosen ? 'bg-data-tint' : 'bg-field'}`}
         >
-          <AppText
-            kind="strong"
-            className={`text-center ${value === chosen ? 'text-on-accent' : ''}`}
-          >
+          <AppText kind="strong" className={`text-center ${value === chosen ? 'text-accent' : ''}`}>
             {name}
           </AppText>
         </Touchable>
