@@ -17,6 +17,7 @@ import AppText from '../ui/AppText'
 import Button from '../ui/Button'
 import Card from '../ui/Card'
 import StayPut from '../ui/panes/StayPut'
+import TextButton from '../ui/TextButton'
 
 export default function BaselineCard(): ReactNode {
   const words = useWords()
@@ -27,36 +28,54 @@ export default function BaselineCard(): ReactNode {
 
   // A revert can add or remove 28 bays above this card, and its Undo must stay in view.
   const [presses, setPresses] = useState(0)
-  const button = (
-    label: string,
-    act: () => void,
-    testID: string,
-    disabled?: boolean,
-  ): ReactNode => (
-    <Button
-      kind="outlined"
-      label={label}
-      disabled={disabled}
-      onPress={() => {
-        act()
-        setPresses(presses + 1)
-      }}
-      testID={testID}
-    />
-  )
+  const staying = (act: () => void) => (): void => {
+    act()
+    setPresses(presses + 1)
+  }
 
   return (
     <StayPut through={presses}>
-      <Card title={t('baseline.title')}>
+      <Card>
+        <View className="-my-3 min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3">
+          <AppText role="heading" kind="section" className="max-w-full">
+            {t('baseline.title')}
+          </AppText>
+          {undo && (
+            <TextButton
+              label={t(`baseline.undo.${undo.action}`)}
+              onPress={staying(undoBaselineAction)}
+              testID="nas-undo"
+            />
+          )}
+        </View>
         <AppText testID="baseline" kind="note">
           {baseline ? describe(words, baseline) : t('baseline.hint')}
         </AppText>
         <View className="flex-row flex-wrap items-start gap-1.5">
-          {button(t('baseline.save'), saveBaseline, 'nas-save', !valid)}
-          {baseline && button(t('baseline.revert'), revertToBaseline, 'nas-revert')}
-          {baseline && button(t('baseline.clear'), clearBaseline, 'nas-clear')}
+          <Button
+            kind="outlined"
+            label={t('baseline.save')}
+            disabled={!valid}
+            onPress={staying(saveBaseline)}
+            testID="nas-save"
+          />
+          {baseline && (
+            <>
+              <Button
+                kind="outlined"
+                label={t('baseline.revert')}
+                onPress={staying(revertToBaseline)}
+                testID="nas-revert"
+              />
+              <Button
+                kind="outlined"
+                label={t('baseline.clear')}
+                onPress={staying(clearBaseline)}
+                testID="nas-clear"
+              />
+            </>
+          )}
         </View>
-        {undo && button(t(`baseline.undo.${undo.action}`), undoBaselineAction, 'nas-undo')}
       </Card>
     </StayPut>
   )

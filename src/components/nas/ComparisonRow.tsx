@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { realLimitOf, SYSTEM_RULES, type NasConfig, type NasResult } from '@/engine'
-import { failuresTolerated, nasReason, realLimitNote } from '@/lib/i18n/phrases'
+import { failuresTolerated, nasReason, realLimitNote, zfsListFigure } from '@/lib/i18n/phrases'
 import { useWords, type Words } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
 import OptionRow from '../ui/sheet/OptionRow'
@@ -18,6 +18,7 @@ export default function ComparisonRow({ config, result, chosen, onPress }: Props
   return (
     <OptionRow
       name={TOPIC_NAMES[config.system]}
+      lead={zfsListFigure(words, result)}
       detail={describe(words, config, result)}
       caution={limit ? realLimitNote(words, limit) : undefined}
       figure={result.valid ? words.tb(result.usableTB) : null}
@@ -33,16 +34,12 @@ function describe(words: Words, config: NasConfig, result: NasResult): string {
   if (result.error) return nasReason(words, config, result.error)
 
   const { t, tb, tib } = words
-  const { failuresMin: count, unusedTB, zfsEstimateTiB, openZfsTiB } = result
+  const { failuresMin: count, unusedTB, zfsEstimateTiB } = result
   const facts = [failuresTolerated(words, result), t('drawing.unused', { size: tb(unusedTB) })]
   if (SYSTEM_RULES[config.system].parityRange) facts.push(t('compare.parity', { count }))
 
-  const lines = [facts.join(' · ')]
-  if (zfsEstimateTiB !== null && openZfsTiB !== null) {
-    lines.push(
-      t('field.spoken', { label: t('result.openZfs'), value: tib(openZfsTiB) }),
-      t('field.spoken', { label: t('result.zfsEstimate'), value: tib(zfsEstimateTiB) }),
-    )
-  }
-  return lines.join('\n')
+  if (zfsEstimateTiB === null) return facts.join(' · ')
+  const estimate = t('field.spoken', { label: t('result.zfsEstimate'), value: tib(zfsEstimateTiB) })
+  return `${estimate}
+${facts.join(' · ')}`
 }

@@ -101,3 +101,7 @@ export function sparesName({ t }: Words, count: number): string {
 export function realLimitNote({ t, tb }: Words, { code, drives, usableTB }: RealLimit): string {
   return t(`realLimit.${code}`, { count: drives, usable: tb(usableTB) })
 }
+
+export function zfsListFigure({ t, tib }: Words, { openZfsTiB }: Result): string | undefined {
+  return openZfsTiB === null ? undefined : t('picker.inZfsList', { size: tib(openZfsTiB) })
+}

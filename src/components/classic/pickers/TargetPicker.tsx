@@ -20,7 +20,7 @@ import AppText from '../../ui/AppText'
 import AmountField, { type Entry } from '../../ui/fields/AmountField'
 import Select from '../../ui/sheet/Select'
 import type { PickerProps } from './props'
-import { targetOption } from './targetOption'
+import { targetKey, targetOption } from './targetOption'
 
 export default function TargetPicker({ config, onClose }: PickerProps): ReactNode {
   const words = useWords()
@@ -56,7 +56,7 @@ export default function TargetPicker({ config, onClose }: PickerProps): ReactNod
   return (
     <Select
       title={t('target.title')}
-      subtitle={level}
+      subtitle={targetKey(words, config)}
       header={
         shortfall && (
           <AppText testID="target-out-of-reach" kind="body" className="pb-2">

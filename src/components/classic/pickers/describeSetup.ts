@@ -1,5 +1,5 @@
 import { calculateClassic, nearestValid, speedOf, type ClassicConfig } from '@/engine'
-import { classicReason, failuresTolerated } from '@/lib/i18n/phrases'
+import { classicReason, failuresTolerated, zfsListFigure } from '@/lib/i18n/phrases'
 import type { Words } from '@/lib/i18n/words'
 import type { Choice } from '../../ui/sheet/option'
 
@@ -9,15 +9,13 @@ export function describeSetup(
   config: ClassicConfig,
   ...facts: string[]
 ): Omit<Choice, 'name'> {
-  const { t, tb, tib, times } = words
+  const { t, tb, times } = words
   const result = calculateClassic(config)
   if (result.error) return { detail: classicReason(words, config, result.error), figure: null }
 
-  const lines = [[failuresTolerated(words, result), ...facts].join(' · ')]
-  if (result.openZfsTiB !== null)
-    lines.unshift(t('picker.inZfsList', { size: tib(result.openZfsTiB) }))
   return {
-    detail: lines.join('\n'),
+    lead: zfsListFigure(words, result),
+    detail: [failuresTolerated(words, result), ...facts].join(' · '),
     figure: tb(result.usableTB),
     note: t('picker.writes', {
       times: times(speedOf(config.level, nearestValid(config).geometry).writes),

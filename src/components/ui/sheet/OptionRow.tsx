@@ -12,7 +12,8 @@ interface Props extends OptionProps {
 }
 
 export default function OptionRow(props: Props): ReactNode {
-  const { name, detail, caution, figure, note, chosen, framed, onPress, onLayout, testID } = props
+  const { name, lead, detail, caution, figure, note, chosen, framed, onPress, onLayout, testID } =
+    props
   const color = chosen ? 'text-accent' : figure === null ? 'text-muted' : ''
   return (
     <Touchable
@@ -24,6 +25,7 @@ export default function OptionRow(props: Props): ReactNode {
     >
       <AppText kind="value" className={`min-w-[50%] flex-1 ${color}`}>
         {name}
+        {lead && <AppText kind="strong">{`\n${lead}`}</AppText>}
         {detail && <AppText kind="caption">{`\n${detail}`}</AppText>}
         {caution && <AppText kind="caption" className="text-caution">{`\n${caution}`}</AppText>}
       </AppText>

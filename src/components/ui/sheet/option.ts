@@ -3,6 +3,8 @@ import type { LayoutChangeEvent } from 'react-native'
 /** What a choice shows. */
 export interface Choice {
   name: string
+  /** A figure that stands out, before the details. */
+  lead?: string
   detail?: string
   caution?: string
   /** Null marks a choice that has no figure because it cannot run. */
