@@ -1,5 +1,6 @@
 import { LANGUAGES } from '@/lib/i18n/languages'
 import { CATALOGUES } from '@/locales'
+import INVARIABLE from '../fixtures/invariable-words.json'
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/
 
@@ -11,6 +12,9 @@ function flatten(node, path = '') {
 }
 
 const marksIn = (text) => (text.match(/{{.*?}}|<\/?b>/g) ?? []).sort()
+const WORD_AFTER_AMOUNT =
+  /{{(?:size|oldSize|part|gain|change|usable|raw|most|min|max|bays|parity|width|drives|groups|rating|top|times|speed)}}(?:<\/b>)?\s(\p{L}+)/gu
+const wordsAfterAmounts = (text) => [...text.matchAll(WORD_AFTER_AMOUNT)].map(([, word]) => word)
 const english = Object.fromEntries(flatten(CATALOGUES.en()))
 
 describe.each(LANGUAGES)('%s', (language) => {
@@ -31,6 +35,24 @@ describe.each(LANGUAGES)('%s', (language) => {
     })
     expect(wrong).toEqual([])
   })
+
+  test('gives plural forms to every sentence with a count', () => {
+    const single = entries.filter(
+      ([key, text]) => text.includes('{{count}}') && !PLURAL_SUFFIX.test(key),
+    )
+    expect(single).toEqual([])
+  })
+
+  // Only a count picks a form, so "+1 To utiles" cannot be right for every amount.
+  if (language in INVARIABLE) {
+    test('follows an amount only with a word that does not agree with it', () => {
+      const allowed = INVARIABLE[language].split(' ')
+      const agreeing = entries.filter(([, text]) =>
+        wordsAfterAmounts(text).some((word) => !allowed.includes(word)),
+      )
+      expect(agreeing).toEqual([])
+    })
+  }
 
   test('leaves no sentence in English', () => {
     const isSentence = (text) => (text.replace(/{{.*?}}/g, '').match(/[a-z]{3,}/g) ?? []).length > 2
