@@ -31,19 +31,23 @@ export function wordsFor({ language, numberLocale }: Locale): Words {
       [language]: { translation: CATALOGUES[language]() },
     },
     initAsync: false,
-    interpolation: { escapeValue: false },
   })
-  const t = rememberingPlainText(i18next.t)
+  const t = rememberingSentences(i18next.t)
   return { language, t, ...numberFormats(numberLocale, t('unit', { returnObjects: true })) }
 }
 
-/** Each drive asks for the same few fixed words, and a look-up in i18next is slow. */
-function rememberingPlainText(translate: TFunction): TFunction {
-  const known = new Map<ParseKeys, unknown>()
-  return ((key: ParseKeys, values?: TOptions) => {
-    if (values) return translate(key, values)
-    if (!known.has(key)) known.set(key, translate(key))
-    return known.get(key)
+/** Each drive asks for the same few sentences, and a look-up in i18next is slow. */
+function rememberingSentences(translate: TFunction): TFunction {
+  const known = new Map<string, unknown>()
+  return ((key: ParseKeys, values: Record<string, unknown> = {}) => {
+    const { count, returnObjects } = values
+    const form = `${key} ${count}`
+    if (!known.has(form))
+      known.set(form, translate(key, { count, returnObjects, skipInterpolation: true } as TOptions))
+    const sentence = known.get(form)
+    return typeof sentence === 'string'
+      ? sentence.replace(/{{(\w+)}}/g, (_mark, name: string) => String(values[name]))
+      : sentence
   }) as TFunction
 }
 
