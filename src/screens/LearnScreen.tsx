@@ -36,7 +36,8 @@ export default function LearnScreen(): ReactNode {
             value={languageName(words, language)}
             share={100}
             icon="globe"
-            onOpen={(opener) => open('language', opener)}
+            picker="language"
+            onOpen={open}
             testID="learn-language"
           />
         </FieldGrid>

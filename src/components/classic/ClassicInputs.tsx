@@ -35,14 +35,16 @@ export default function ClassicInputs({ oneRow, onOpen }: Props): ReactNode {
           label={t('field.level')}
           share={shares.level}
           value={TOPIC_NAMES[level]}
-          onOpen={(opener) => onOpen('level', opener)}
+          picker="level"
+          onOpen={onOpen}
           testID="classic-level"
         />
         <SelectField
           label={t('field.size')}
           share={shares.size}
           value={driveSize(driveSizeTB)}
-          onOpen={(opener) => onOpen('size', opener)}
+          picker="size"
+          onOpen={onOpen}
           testID="classic-size"
         />
         <Stepper
@@ -60,7 +62,8 @@ export default function ClassicInputs({ oneRow, onOpen }: Props): ReactNode {
             share={shares.rest / 2}
             narrow
             value={splitName(config)}
-            onOpen={(opener) => onOpen('groups', opener)}
+            picker="groups"
+            onOpen={onOpen}
             testID="classic-groups"
           />
         )}
@@ -70,7 +73,8 @@ export default function ClassicInputs({ oneRow, onOpen }: Props): ReactNode {
             share={grouped ? shares.rest / 2 : shares.rest}
             narrow={grouped}
             value={sparesName(words, sparesOf(config))}
-            onOpen={(opener) => onOpen('spares', opener)}
+            picker="spares"
+            onOpen={onOpen}
             testID="classic-spares"
           />
         )}

@@ -7,6 +7,9 @@ import RoleFill, { ROLE_FRAMES } from '../result/RoleFill'
 import AppText from '../ui/AppText'
 import Spoken from '../ui/Spoken'
 
+/** In percent. Short of 100, so that neither rounding nor a sliver's border wraps the bar. */
+const FULL_WIDTH = 98
+
 interface Props {
   number: number
   driveTB: number
@@ -18,38 +21,35 @@ interface Props {
 
 function DriveBar({ number, driveTB, largestTB, segments, half }: Props): ReactNode {
   const { t, tb, driveSize } = useWords()
+  const caption = segments
+    .map(({ role, sizeTB }) => t(`drawing.${role}`, { size: tb(sizeTB) }))
+    .join(' · ')
 
   return (
     <View className={`flex-row gap-1 px-1.5 ${half ? 'w-1/2' : 'w-full pb-1.5'}`}>
       <AppText aria-hidden kind="strong" className="min-w-[18px] text-[12px]">
         {number}
       </AppText>
-      <View className="flex-1">
-        <View className="flex-row" style={{ width: `${(driveTB / largestTB) * 100}%` }}>
-          {segments.map(({ role, sizeTB }) => (
-            <Spoken
-              key={role}
-              role="img"
-              aria-label={t(sizeTB === driveTB ? 'drive.spoken' : 'drive.spokenPart', {
-                number,
-                size: driveSize(driveTB),
-                role: t(`role.${role}`),
-                part: tb(sizeTB),
-              })}
-              className={`overflow-hidden rounded-sm border ${half ? 'h-2.5' : 'h-3'} ${ROLE_FRAMES[role]}`}
-              style={{ width: `${(sizeTB / driveTB) * 100}%` }}
-            >
-              <RoleFill role={role} />
-            </Spoken>
-          ))}
-        </View>
-        <View aria-hidden className="flex-row flex-wrap items-start gap-x-2">
-          {segments.map(({ role, sizeTB }) => (
-            <AppText key={role} kind={half ? 'tiny' : 'caption'} className="max-w-full">
-              {t(`drawing.${role}`, { size: tb(sizeTB) })}
-            </AppText>
-          ))}
-        </View>
+      <View className="flex-1 flex-row flex-wrap items-start">
+        {segments.map(({ role, sizeTB }) => (
+          <Spoken
+            key={role}
+            role="img"
+            aria-label={t(sizeTB === driveTB ? 'drive.spoken' : 'drive.spokenPart', {
+              number,
+              size: driveSize(driveTB),
+              role: t(`role.${role}`),
+              part: tb(sizeTB),
+            })}
+            className={`overflow-hidden rounded-sm border ${half ? 'h-2.5' : 'h-3'} ${ROLE_FRAMES[role]}`}
+            style={{ width: `${(sizeTB / largestTB) * FULL_WIDTH}%` }}
+          >
+            <RoleFill role={role} />
+          </Spoken>
+        ))}
+        <AppText aria-hidden kind={half ? 'tiny' : 'caption'} className="w-full">
+          {caption}
+        </AppText>
       </View>
     </View>
   )

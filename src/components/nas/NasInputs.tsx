@@ -32,7 +32,8 @@ export default function NasInputs({ onOpen }: Props): ReactNode {
             label={t('field.system')}
             value={TOPIC_NAMES[system]}
             share={100}
-            onOpen={(opener) => onOpen('system', opener)}
+            picker="system"
+            onOpen={onOpen}
             testID="nas-system"
           />
           <Stepper

@@ -27,7 +27,7 @@ export default function DriveGrid({ geometry, segments, lostGroups }: Props): Re
     <View>
       <View className="flex-row flex-wrap items-start gap-y-1">
         {cells.map((cell) => {
-          const span = { width: cell.width, indent: cell.indent }
+          const span = { width: cell.width, indent: cell.indent, grows: cell.grows }
           if (cell.kind === 'caption') {
             const lost = lostGroups.some((group) => group === cell.group)
             return <GroupCaption key={cell.key} group={cell.group} lost={lost} {...span} />

@@ -22,16 +22,7 @@ interface Props extends Segment, Span {
   groupLost: boolean
 }
 
-function DriveTile({
-  role,
-  sizeTB,
-  drive,
-  number,
-  group,
-  groupLost,
-  width,
-  indent,
-}: Props): ReactNode {
+function DriveTile({ role, sizeTB, drive, number, group, groupLost, ...span }: Props): ReactNode {
   const { t, driveSize } = useWords()
   const failed = useFailedDrivesStore((drives) => drives.includes(drive))
   const facts = { number, group, size: driveSize(sizeTB), role: t(`role.${role}`) }
@@ -47,7 +38,7 @@ function DriveTile({
       onPress={() => toggleDrive(drive)}
       testID={`drive-${drive + 1}`}
       className={`${TILE} ${groupLost ? IN_A_LOST_GROUP : failed ? FAILED : ROLE_FRAMES[role]}`}
-      style={spanStyle({ width, indent })}
+      style={spanStyle(span)}
     >
       <AppText kind="strong" className={groupLost ? 'text-on-accent' : failed ? 'text-error' : ''}>
         {failed ? '×' : number}

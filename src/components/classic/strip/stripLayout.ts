@@ -1,3 +1,4 @@
+import type { ViewStyle } from 'react-native'
 import { countsIn, type Geometry } from '@/engine'
 
 const NARROWEST_TILE = 24
@@ -9,6 +10,8 @@ const LOOSE = { tile: 4, group: 12 }
 export interface Span {
   width: number
   indent: number
+  /** A lone row fills itself, so that one more drive does not resize the others. */
+  grows?: boolean
 }
 
 export type Cell = Span &
@@ -39,6 +42,9 @@ export function layOutStrip(
   )
   const groupSpan = columns * (tile + gap) - gap
 
+  const loneRow = abreast * columns === groups * width
+  const tileSpan = loneRow ? { width: percent(narrowest), grows: true } : { width: tile }
+
   const cells: Cell[] = []
   for (let first = 0; first < groups; first += abreast) {
     const row = countsIn({ min: first, max: Math.min(first + abreast, groups) - 1 })
@@ -54,7 +60,7 @@ export function layOutStrip(
       for (let place = 0; place < width; place++) {
         const index = group * width + place
         const indent = place % columns === 0 ? indentOf(group) : gap
-        cells.push({ kind: 'drive', key: `drive${index}`, index, width: tile, indent })
+        cells.push({ kind: 'drive', key: `drive${index}`, index, indent, ...tileSpan })
       }
     }
   }
@@ -76,9 +82,6 @@ function evenRows(total: number, fits: (count: number) => boolean): number {
 }
 
 /** A least width, so that a number too large for its tile widens it. */
-export function spanStyle({ width, indent }: Span): {
-  minWidth: `${number}%`
-  marginLeft: `${number}%`
-} {
-  return { minWidth: `${width}%`, marginLeft: `${indent}%` }
+export function spanStyle({ width, indent, grows }: Span): ViewStyle {
+  return { minWidth: `${width}%`, marginLeft: `${indent}%`, flexGrow: grows ? 1 : 0 }
 }

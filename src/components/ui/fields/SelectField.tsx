@@ -1,30 +1,24 @@
 import { useRef, type ReactNode } from 'react'
 import type { View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
-import type { Opener } from '@/lib/input/usePicker'
+import type { OpenPicker } from '@/lib/input/usePicker'
 import AppText from '../AppText'
 import Icon, { type IconName } from '../Icon'
 import Touchable from '../Touchable'
 import Field, { type FieldProps } from './Field'
 
-interface Props extends FieldProps {
+interface Props<Picker> extends FieldProps {
   value: string
   icon?: IconName
   /** For a quarter of a row on the smallest phones. */
   narrow?: boolean
-  onOpen: (opener: Opener) => void
+  picker: Picker
+  onOpen: OpenPicker<Picker>
   testID: string
 }
 
-export default function SelectField({
-  label,
-  share,
-  value,
-  icon,
-  narrow,
-  onOpen,
-  testID,
-}: Props): ReactNode {
+export default function SelectField<Picker>(props: Props<Picker>): ReactNode {
+  const { label, share, value, icon, narrow, picker, onOpen, testID } = props
   const { t } = useWords()
   const field = useRef<View>(null)
   return (
@@ -32,7 +26,7 @@ export default function SelectField({
       <Touchable
         ref={field}
         aria-label={t('field.spoken', { label, value })}
-        onPress={() => onOpen(field)}
+        onPress={() => onOpen(picker, field)}
         testID={testID}
         className={`min-h-[46px] flex-row items-center rounded-field border border-border bg-field ${narrow ? 'pl-1.5 pr-0.5 roomy:pl-2.5 roomy:pr-1.5' : 'gap-2 pl-3 pr-2'}`}
       >
