@@ -29,33 +29,37 @@ interface PaneScroll {
 export function paneScroll(): PaneScroll {
   const [scroller, content] = [createRef<ScrollView>(), createRef<View>()]
   const cards = new Map<string, View | null>()
-  const frame = (): DOMRect | undefined =>
-    scroller.current?.getNativeScrollRef()?.getBoundingClientRect()
+
+  /** A view's box on the screen, and the pane's, once both are mounted. */
+  function measure(view: View | null): { box: DOMRect; frame: DOMRect } | null {
+    const host = scroller.current?.getNativeScrollRef()
+    return host && view
+      ? { box: view.getBoundingClientRect(), frame: host.getBoundingClientRect() }
+      : null
+  }
 
   function scrollBy(distance: number, animated: boolean): void {
-    const [outer, inner] = [frame(), content.current?.getBoundingClientRect()]
-    if (!outer || !inner || Math.abs(distance) < 0.5) return
-    scroller.current?.scrollTo({ y: Math.max(outer.top - inner.top + distance, 0), animated })
+    const at = measure(content.current)
+    if (!at || Math.abs(distance) < 0.5) return
+    scroller.current?.scrollTo({ y: Math.max(at.frame.top - at.box.top + distance, 0), animated })
   }
 
   const controls: PaneControls = {
     mark: (name, card) => void cards.set(name, card),
     reveal(name, { animated, focus }) {
       const card = cards.get(name) ?? null
-      const [box, outer] = [card?.getBoundingClientRect(), frame()]
-      if (!box || !outer) return
-      const distance = Math.min(
-        box.bottom + MARGIN - outer.bottom,
-        box.top - PINNED_ROOM - outer.top,
-      )
-      scrollBy(Math.max(distance, 0), animated)
+      const at = measure(card)
+      if (!at) return
+      const toShowItsFoot = at.box.bottom + MARGIN - at.frame.bottom
+      const toKeepItsHead = at.box.top - PINNED_ROOM - at.frame.top
+      scrollBy(Math.max(Math.min(toShowItsFoot, toKeepItsHead), 0), animated)
       if (focus) moveFocusTo(card)
     },
     locate(view) {
-      const [box, outer] = [view?.getBoundingClientRect(), frame()]
-      return box && outer && box.top < outer.bottom ? box.top : null
+      const at = measure(view)
+      return at && at.box.top < at.frame.bottom ? at.box.top : null
     },
-    restore: (view, top) => scrollBy((view?.getBoundingClientRect().top ?? top) - top, false),
+    restore: (view, top) => scrollBy((measure(view)?.box.top ?? top) - top, false),
   }
   return { scroller, content, controls }
 }
