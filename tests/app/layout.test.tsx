@@ -10,14 +10,14 @@ import { byId, isShown, launch, resize, tap, wait } from '../support/phone'
 const inputsScroll = () =>
   screen.UNSAFE_getAllByType(ScrollView).some((view) => within(view).queryByTestId('classic-level'))
 
-test('the inputs are docked on a phone', async () => {
-  await launch()
+test.each([[[390, 844]], [[667, 375]]])('the inputs are docked at %j', async (size) => {
+  await launch({ size })
   expect([inputsScroll(), isShown('classic-pinned')]).toEqual([false, false])
 })
 
 test.each([
   ['large text', [320, 640, 2]],
-  ['a short window', [667, 375]],
+  ['a short window', [568, 320]],
 ])('with %s the inputs scroll and the result is pinned', async (_name, size) => {
   await launch({ size })
   expect(inputsScroll()).toBe(true)

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { LEVELS, SYSTEMS } from '@/engine'
 import { wordsFor } from '@/lib/i18n/words'
-import { byId, isShown, launch, relaunch, tap } from '../support/phone'
+import { byId, isShown, launch, relaunch, tap, textOf } from '../support/phone'
 
 const records = { prefs: { tab: 'learn', language: 'system' } }
 
@@ -40,4 +40,31 @@ test('Russian plurals are right on an engine with no plural rules of its own', (
     (count) => t('have.drives', { count }).match(/диск[а-я]*/)[0],
   )
   expect(nouns).toEqual(['диск', 'диска', 'дисков', 'диск', 'диска'])
+})
+
+test('Learn opens with the language, then says that RAID is not a backup and explains its terms', async () => {
+  await launch({ records })
+  expect(textOf('pane-first')).toMatch(
+    /^Learn\|Language\|Device language\|The basics\|RAID is not a backup.*\|A stripe.*\|A mirror.*\|Parity.*\|A hot spare.*\|TB and TiB.*\|RAID levels\|RAID 0\|Striping, no redundancy\|/,
+  )
+})
+
+test('a sheet has each text under its own heading', async () => {
+  await launch({ records })
+  await tap('learn-UNRAID')
+  expect(textOf('pane-first')).toMatch(
+    /^Overview\|Each data drive.*\|Pros\|Mixes any sizes.*\|Cons\|No striping.*\|Typical uses\|Media servers.*\|How it's calculated\|The largest one or two.*\|An upgrade is calculated as a new array/,
+  )
+  await tap('back learn-RAID6')
+  expect(textOf('ratings')).toMatch(
+    /^Speed 2\/5\|Availability 4\/5\|Speed weighs.*takes longer while the array is in use/,
+  )
+})
+
+test('in two panes the open row is selected', async () => {
+  await launch({ records, size: [1114, 720] })
+  await tap('learn-Z2')
+  expect(
+    screen.getAllByTestId(/^learn-/).filter(({ props }) => props.accessibilityState.selected),
+  ).toEqual([byId('learn-Z2')])
 })

@@ -1,7 +1,18 @@
 import { act, fireEvent } from '@testing-library/react-native'
 import { Alert } from 'react-native'
+import { calculateNas } from '@/engine'
 import { nas, sizesOf, times } from '../support/configs'
-import { byId, isShown, launch, ON_NAS, relaunch, tap, wait } from '../support/phone'
+import {
+  byId,
+  isShown,
+  launch,
+  ON_NAS,
+  relaunch,
+  scrollTo,
+  tap,
+  textOf,
+  wait,
+} from '../support/phone'
 
 const alert = jest.spyOn(Alert, 'alert').mockImplementation(() => {})
 const accept = () => act(async () => alert.mock.lastCall[2][1].onPress())
@@ -13,7 +24,7 @@ test('fewer bays take an empty bay first, then ask before a drive goes', async (
   expect(alert).not.toHaveBeenCalled()
 
   await tap('nas-bays-down')
-  expect(alert.mock.lastCall.slice(0, 2)).toEqual(['Remove 1 drive?', 'Bay 3: 8 TB'])
+  expect(alert.mock.lastCall.slice(0, 2)).toEqual(['Remove 1 drive?', 'Bay 3: 8\u00a0TB'])
   expect(sizesOf(storage.record('nas'))).toEqual([4, 6, 8])
   await accept()
   expect(sizesOf(storage.record('nas'))).toEqual([4, 6])
@@ -32,12 +43,12 @@ test('a held button stops at the last empty bay, and asks at most once', async (
 test('Synology keeps 14 drives until one confirmation lets two go', async () => {
   await launchWith('UNRAID', [...times(12, 4), 6, 8])
   await tap('nas-system', 'option-SHR')
-  expect(byId('nas-error')).toHaveTextContent(/allows at most 12 bays/)
+  expect(byId('nas-error')).toHaveTextContent(/handles up to 12 bays/)
   expect(byId('nas-bays')).toHaveTextContent('14')
   expect(byId('nas-save')).toBeDisabled()
 
   await tap('nas-fix')
-  expect(alert.mock.calls.map((call) => call[1])).toEqual(['Bay 13: 6 TB\nBay 14: 8 TB'])
+  expect(alert.mock.calls.map((call) => call[1])).toEqual(['Bay 13: 6\u00a0TB\nBay 14: 8\u00a0TB'])
   await accept()
   expect(byId('nas-usable')).toHaveTextContent('44 TB')
 })
@@ -70,4 +81,104 @@ test('a baseline outlives a change of system and a relaunch, until it is cleared
   await relaunch({ storage })
   expect(byId('nas-system')).toHaveTextContent('Synology SHR')
   expect(isShown('nas-revert')).toBe(false)
+})
+
+describe('many bays take few taps', () => {
+  test('a 24-bay Unraid of one size takes eight from a first launch', async () => {
+    const storage = await launch()
+    await tap('tab-nas nas-system option-UNRAID nas-bays option-24 bay-0 fill-all option-18')
+    expect([textOf('nas-usable'), sizesOf(storage.record('nas'))]).toEqual([
+      '414 TB',
+      times(24, 18),
+    ])
+  })
+
+  test('a size can fill the empty bays and leave the others, and Empty is for one bay alone', async () => {
+    const storage = await launchWith('SHR', [4, null, 6, null])
+    await tap('bay-2 fill-empty')
+    expect(isShown('option-empty')).toBe(false)
+    await tap('option-12')
+    expect(sizesOf(storage.record('nas'))).toEqual([4, 12, 12, 12])
+  })
+
+  test("the grid stops at this app's limit, and asks before drives go", async () => {
+    const storage = await launchWith('SHR', [4, null, 6, 8, 10])
+    await tap('nas-bays')
+    expect(textOf('sheet')).toMatch(/This app handles up to 12 bays for Synology SHR\|2\|.*\|12$/)
+    await tap('option-2')
+    expect(alert.mock.lastCall[0]).toBe('Remove 2 drives?')
+    expect(sizesOf(storage.record('nas'))).toHaveLength(5)
+    await accept()
+    expect(sizesOf(storage.record('nas'))).toEqual([4, 6])
+  })
+})
+
+describe('with a baseline of SnapRAID and 30 other drives entered since', () => {
+  const saved = nas('SNAPRAID', [4, 8, 8, 0.96], 3)
+  const entered = nas('UNRAID', times(30, 12), 2)
+  let storage
+  const held = () => [storage.record('nas'), storage.record('baseline')?.config]
+
+  beforeEach(async () => {
+    const baseline = {
+      config: saved,
+      savedAt: '2027-01-06T09:00:00.000Z',
+      result: calculateNas(saved),
+    }
+    storage = await launch({ records: { prefs: ON_NAS, nas: entered, baseline } })
+  })
+
+  test('the card lists the saved drives', () => {
+    expect(textOf('baseline')).toBe(
+      'Saved: SnapRAID, 0.96 TB usable.\n2 × 8 TB + 1 × 4 TB + 1 × 960 GB',
+    )
+    expect(isShown('nas-undo')).toBe(false)
+  })
+
+  test.each([
+    ['nas-revert', 'Undo revert', [saved, saved]],
+    ['nas-revert nas-revert nas-save', 'Undo revert', [saved, saved]],
+    ['nas-save', 'Undo save', [entered, entered]],
+    ['nas-save nas-save', 'Undo save', [entered, entered]],
+    ['nas-clear', 'Undo clear', [entered, undefined]],
+  ])('%s acts at once, and can be undone', async (taps, label, after) => {
+    await tap(taps)
+    expect([held(), textOf('nas-undo')]).toEqual([after, label])
+    await tap('nas-undo')
+    expect([held(), isShown('nas-undo')]).toEqual([[entered, saved], false])
+  })
+
+  test('Undo goes with the next change', async () => {
+    await tap('nas-revert nas-parity-down')
+    expect(isShown('nas-undo')).toBe(false)
+  })
+})
+
+test('scrolled down, the pinned line names the system that Compare set', async () => {
+  await launchWith('SHR', [4, 4, 8, 8])
+  scrollTo(byId('pane-first'), 600, 2000)
+  await tap('nas-compare compare-SYN_RAID6')
+  expect(textOf('nas-pinned')).toBe('Synology RAID 6 · 8 TB of 24 TB · 33.3%')
+})
+
+test.each([
+  ['one pane', [390, 844]],
+  ['two panes', [1114, 720]],
+])('every card is there in %s', async (_name, size) => {
+  await launch({ size, records: { prefs: ON_NAS, nas: nas('SNAPRAID', [...times(7, 4), null]) } })
+  const cards = [
+    'nas-usable',
+    'nas-parity',
+    'bay-7',
+    'nas-drawing',
+    'snapraid-advice',
+    'upgrade',
+    'nas-compare',
+    'baseline',
+  ]
+  expect(cards.filter(isShown)).toEqual(cards)
+  await tap(
+    'nas-system option-SHR2 nas-bays option-7 bay-0 option-empty bay-1 option-empty bay-2 option-empty bay-3 option-empty',
+  )
+  expect(['nas-error', 'nas-drawing', 'upgrade'].filter(isShown)).toEqual(['nas-error'])
 })

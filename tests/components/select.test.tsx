@@ -42,7 +42,7 @@ async function open({ motion = true, ...props } = {}) {
 
 test('it shows its options, and marks the chosen one in the way that the platform can speak', async () => {
   await open()
-  expect(textOf('options')).toBe('Apple|red|3 TB|Banana|—|Cherry')
+  expect(textOf('options')).toBe('Apple\nred|3 TB|Banana|—|Cherry')
   expect(['option-a', 'option-b', 'option-c'].map(isChosen)).toEqual([false, false, true])
   expect(byId('option-c').props.role).toBe(Platform.OS === 'ios' ? 'button' : 'radio')
 })

@@ -43,7 +43,11 @@ test('uncertain odds never show as 100% or 0%', () => {
 })
 
 test('a change carries its sign', () => {
-  expect([4, -0.5, 0].map(wordsOn('en').signedTB)).toEqual(['+4 TB', '−0.5 TB', '±0 TB'])
+  expect([4, -0.5, 0].map(wordsOn('en').signedTB)).toEqual([
+    '+4\u00a0TB',
+    '−0.5\u00a0TB',
+    '±0\u00a0TB',
+  ])
 })
 
 test('a tie rounds up, also where the platform would round it to even', () => {
@@ -56,4 +60,17 @@ test('a tie rounds up, also where the platform would round it to even', () => {
   const { percent, number } = wordsOn('en')
   onIos.mockRestore()
   expect([percent(13 / 16), percent(41 / 80), number(1.0005)]).toEqual(['81.3%', '51.3%', '1.001'])
+})
+
+test('no number can wrap away from its unit, and a drive under 1 TB is named in GB', () => {
+  const { tb, tib, driveSize, duration } = wordsOn('fr-FR')
+  const written = [tb(0.96), tib(1), driveSize(0.96), driveSize(1), duration(3580), duration(35900)]
+  expect(written.map((text) => text.replace('\u00a0', '~'))).toEqual([
+    '0,96~To',
+    '1,00~Tio',
+    '960~Go',
+    '1~To',
+    '1~h',
+    '10~h',
+  ])
 })
