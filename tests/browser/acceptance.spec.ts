@@ -44,7 +44,9 @@ test('using every feature makes no request once the app has loaded', async ({ ap
   page.on('dialog', (dialog) => dialog.accept())
 
   await tour(app, () => {})
-  await app.tap('option-ja learn-SHR back tab-nas nas-fix nas-upgrade nas-revert nas-clear')
-  await app.tap('tab-classic classic-safer drive-1 array-reset')
+  await app.tap('option-ja learn-SHR back tab-nas nas-upgrade nas-revert nas-undo nas-clear')
+  await app.tap(
+    'tab-classic classic-safer drive-1 array-reset classic-level option-RAID10 classic-drives-down classic-fix',
+  )
   expect(requests).toEqual([])
 })

@@ -43,3 +43,10 @@ test('a hidden tab is out of the focus order', async ({ app, page }) => {
     await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0)
   }
 })
+
+test("in two panes, Learn's open row is the current one", async ({ app, page }) => {
+  await page.setViewportSize({ width: 1114, height: 720 })
+  await app.open()
+  await app.tap('tab-learn learn-SHR')
+  await expect(page.locator('[aria-current=true]')).toHaveAttribute('data-testid', 'learn-SHR')
+})

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@/lib/i18n/languages'
 import { nas } from '../support/configs'
 import { expect, test } from './support/app'
 import { layoutFaults } from './support/layoutFaults'
@@ -11,6 +12,12 @@ const SIZES = [
   [1114, 720],
 ]
 
+async function tourLayouts(app, page, largeText) {
+  await app.open(TOUR_RECORDS)
+  if (largeText) await app.doubleText()
+  await tour(app, async (stop) => expect.soft(await page.evaluate(layoutFaults), stop).toEqual([]))
+}
+
 for (const locale of ['en-US', 'de-DE', 'ru-RU', 'ja-JP']) {
   test.describe(locale, () => {
     test.use({ locale })
@@ -19,11 +26,7 @@ for (const locale of ['en-US', 'de-DE', 'ru-RU', 'ja-JP']) {
       for (const textSize of [100, 200]) {
         test(`${width} × ${height} at ${textSize}% text`, async ({ app, page }) => {
           await page.setViewportSize({ width, height })
-          await app.open(TOUR_RECORDS)
-          if (textSize === 200) await app.doubleText()
-          await tour(app, async (stop) => {
-            expect.soft(await page.evaluate(layoutFaults), stop).toEqual([])
-          })
+          await tourLayouts(app, page, textSize === 200)
         })
       }
     }
@@ -49,11 +52,18 @@ for (const locale of ['en-US', 'de-DE', 'ru-RU', 'ja-JP']) {
   })
 }
 
+for (const locale of LANGUAGES) {
+  test.describe(locale, () => {
+    test.use({ locale, viewport: { width: 360, height: 740 } })
+    test('360 × 740', ({ app, page }) => tourLayouts(app, page))
+  })
+}
+
 test('the layout check sees each kind of fault', async ({ app, page }) => {
   await page.setViewportSize({ width: 1114, height: 720 })
   await app.open()
   await page.addStyleTag({
-    content: `[data-testid=drive-1] { max-height: 12px }
+    content: `[data-testid=drive-1] { min-height: 0; max-height: 12px }
       [data-testid=classic-raw] { margin-top: -36px }
       [data-testid=tab-bar] { width: 100% !important }`,
   })

@@ -20,9 +20,21 @@ function installFaults() {
 
 /** Runs in the page: presses controls at random, a kind at a time so that 30 bays weigh as one. */
 async function walk(actions) {
-  const TYPED = ['7,68', '0.1', '100', '.333 tb', '600', '', 'abc', '-1']
+  const TYPED = [
+    '7,68',
+    '0.1',
+    '100',
+    '.333 tb',
+    '600',
+    '960 GB',
+    '8.909 TiB',
+    '1,200',
+    '',
+    'abc',
+    '-1',
+  ]
   const pick = (items) => items[Math.floor(window.chance() * items.length)]
-  const kindOf = (control) => control.dataset.testid.replace(/-(\d+|[A-Z].*)$/, '')
+  const kindOf = (control) => control.dataset.testid.replace(/-(\d.*|[A-Z].*)$/, '')
   const used = []
 
   for (let action = 0; action < actions; action++) {
@@ -49,17 +61,22 @@ async function walk(actions) {
 }
 
 test('2,000 random actions, with failing storage and relaunches', async ({ app, page }) => {
-  const shownText = () =>
-    page
-      .locator('.screen')
-      .filter({ has: page.getByRole('heading') })
-      .innerText()
+  const shownText = () => app.byId('pane-first').filter({ visible: true }).innerText()
   const activeTab = () => page.getByRole('tab', { selected: true }).getAttribute('data-testid')
   const readTabs = async () => {
     const texts = []
     for (const tab of ['tab-nas', 'tab-classic', 'tab-learn']) {
       await app.tap(tab)
-      if (await app.byId('array-reset').isVisible()) await app.tap('array-reset')
+      // What is never stored is put away first.
+      for (const testID of ['array-reset', 'nas-undo'])
+        if (await app.byId(testID).isVisible()) await app.tap(testID)
+      if (
+        (await page
+          .getByTestId(/^odds-\d/)
+          .filter({ visible: true })
+          .count()) > 3
+      )
+        await app.tap('odds-more')
       texts.push(await shownText())
     }
     return texts
@@ -99,6 +116,14 @@ test('2,000 random actions, with failing storage and relaunches', async ({ app, 
     'classic-fix',
     'drive',
     'custom-size',
+    'classic-spares',
+    'sizes-server',
+    'unit',
+    'target-amount',
+    'target',
+    'nas-bays',
+    'fill-all',
+    'nas-undo',
     'bay',
     'nas-upgrade',
     'nas-revert',

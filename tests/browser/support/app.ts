@@ -59,7 +59,9 @@ export function appOn(page) {
     /** A browser has no font scale, so every text style is doubled instead. */
     doubleText: () =>
       page.evaluate(() => {
-        for (const { style } of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
+        const rulesIn = (parent) =>
+          [...(parent.cssRules ?? [])].flatMap((rule) => [rule, ...rulesIn(rule)])
+        for (const { style } of [...document.styleSheets].flatMap(rulesIn)) {
           if (style?.fontSize.endsWith('px')) style.fontSize = `${2 * parseFloat(style.fontSize)}px`
         }
       }),

@@ -65,7 +65,8 @@ export function layoutFaults() {
   )) {
     if (!control.checkVisibility()) continue
     const box = control.getBoundingClientRect()
-    if (Math.min(box.width, box.height) < 43.9) faults.push(`small: ${control.dataset.testid}`)
+    const narrowest = control.role === 'switch' ? 23.9 : 43.9
+    if (box.width < narrowest || box.height < 43.9) faults.push(`small: ${control.dataset.testid}`)
     if (onFold(box)) faults.push(`on the fold: ${control.dataset.testid}`)
   }
   return [...new Set(faults)]

@@ -18,17 +18,26 @@ const STOPS = [
   ['a groups picker with no split', 'classic-groups'],
   ['the drive picker', 'sheet-close classic-drives'],
   ['the groups picker', 'option-24 classic-groups'],
-  ['a refused size', 'option-3 classic-size custom-size-apply'],
-  ['failed drives', 'option-18 drive-1 drive-2 drive-3 drive-9 drive-10 drive-11'],
-  ['RAID 10 on 24 drives', 'classic-level option-RAID10 drive-1'],
-  ['a wide RAID-Z', 'classic-level option-Z1'],
-  ["a level's info", 'classic-info'],
+  ['server sizes, and a refused one', 'option-3 classic-size sizes-server custom-size-apply'],
+  ['the spares picker', 'option-15.36 classic-spares'],
+  ['spares and lost groups', 'option-2 drive-1 drive-2 drive-3 drive-9 drive-10 drive-11'],
+  ['RAID 10 on 24 drives', 'classic-level option-RAID10 drive-1 odds-more'],
+  ['a wide RAID-Z', 'classic-level option-Z1 classic-groups option-1'],
+  ['the target', 'classic-target unit-TiB'],
+  ['a refused target', 'target-amount=0'],
+  ['a target out of reach', 'target-amount=2400'],
+  ["a level's info", 'sheet-close classic-info'],
   ['NAS with advice', 'back tab-nas'],
   ["a bay's picker", 'nas-save bay-0'],
-  ['the system picker', 'option-empty nas-system'],
+  ['the bay count picker', 'option-empty nas-bays'],
+  ['the system picker', 'sheet-close nas-system'],
   ['a change from the baseline', 'option-RAIDZ3'],
   ['Compare', 'nas-compare'],
   ['an invalid NAS', 'compare-SHR'],
+  [
+    "a real product's limit, and Undo",
+    'nas-system option-UNRAID bay-0 fill-empty option-8 nas-save',
+  ],
   ["a system's info", 'nas-info'],
   ['Learn', 'back tab-learn'],
   ['the language picker', 'learn-language'],
@@ -36,7 +45,8 @@ const STOPS = [
 
 export async function tour(app, atEachStop) {
   for (const [name, taps] of STOPS) {
-    await app.tap(taps)
+    const [testID, text] = taps.split('=')
+    await (text ? app.byId(testID).fill(text) : app.tap(taps))
     await atEachStop(name)
   }
 }
