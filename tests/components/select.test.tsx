@@ -109,7 +109,8 @@ test('the backdrop puts the keyboard away first', async () => {
 test('a long list opens on its chosen row, and shows on which sides it goes on', async () => {
   await open()
   const cues = () => ['more-above', 'more-below'].filter(isShown)
-  layOut(byId('option-c'), { y: 400, height: 40 })
+  layOut(screen.UNSAFE_getByProps({ role: 'radiogroup' }), { y: 50 })
+  layOut(byId('option-c'), { y: 350, height: 40 })
   fireEvent(byId('options'), 'contentSizeChange', 300, 900)
   layOut(byId('options'), { height: 200 })
   expect(ScrollView.prototype.scrollTo.mock.calls).toEqual([[{ y: 320, animated: false }]])

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react'
-import { useWindowDimensions } from 'react-native'
 import { NO_FIGURE, useWords } from '@/lib/i18n/words'
+import { useLargeText } from '@/lib/layout/useLargeText'
 import AppText, { type TextKind } from '../ui/AppText'
 
-/** Above this text scale a long figure can be wider than a phone. */
-const ROOMY_SCALE = 1.5
 const SHRINK_TO_FIT = { numberOfLines: 1, adjustsFontSizeToFit: true }
 
 interface Props {
@@ -25,14 +23,14 @@ export default function Figure({
   children,
 }: Props): ReactNode {
   const { t } = useWords()
-  const { fontScale } = useWindowDimensions()
+  const largeText = useLargeText()
   return (
     <AppText
       kind={kind}
       // Never unset: iOS would keep the last role.
       role={children ? 'none' : 'img'}
       aria-label={children ? undefined : t('result.none')}
-      {...(fontScale > ROOMY_SCALE && !wraps && SHRINK_TO_FIT)}
+      {...(largeText && !wraps && SHRINK_TO_FIT)}
       testID={testID}
       className={`max-w-full ${className}`}
     >

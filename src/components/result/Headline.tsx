@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import type { Result } from '@/engine'
 import { withUnit } from '@/lib/i18n/numbers'
 import { useWords } from '@/lib/i18n/words'
+import { useLargeText } from '@/lib/layout/useLargeText'
 import { usePanes } from '@/lib/layout/usePanes'
 import AppText from '../ui/AppText'
 import Spoken from '../ui/Spoken'
@@ -22,11 +23,12 @@ export default function Headline({ result, tab, raidz }: Props): ReactNode {
   const { valid, usableTB, rawTB, reportedTiB, efficiency } = result
   // A long figure steps down a size, so that all three stay on one line.
   const long = String(usableTB).length > (usePanes().resultsWidth >= ROOMY_WIDTH ? 3 : 2)
-  const unit = <AppText kind="figure">{withUnit('', t('unit.tb'))}</AppText>
+  const largeText = useLargeText()
+  const unit = <AppText kind={long ? 'section' : 'figure'}>{withUnit('', t('unit.tb'))}</AppText>
 
   return (
     <View className="flex-row flex-wrap justify-between gap-2">
-      <View className="max-w-full grow justify-between">
+      <View className="min-w-[62%] flex-1 justify-between web:min-w-min">
         <View className="flex-row flex-wrap items-start gap-x-3">
           <Spoken className="max-w-full grow">
             <AppText kind="caption">{t('result.usable')}</AppText>
@@ -45,7 +47,11 @@ export default function Headline({ result, tab, raidz }: Props): ReactNode {
           </Spoken>
           <Spoken className="max-w-full grow">
             <AppText kind="caption">{t('result.raw')}</AppText>
-            <Figure kind={long ? 'section' : 'figure'} className="pt-[19px]" testID={`${tab}-raw`}>
+            <Figure
+              kind={long ? 'section' : 'figure'}
+              className={largeText ? '' : 'pt-[19px]'}
+              testID={`${tab}-raw`}
+            >
               {valid && tb(rawTB)}
             </Figure>
           </Spoken>

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
+import { useLargeText } from '@/lib/layout/useLargeText'
 import AppText from '../../ui/AppText'
 import Spoken from '../../ui/Spoken'
 
@@ -12,10 +13,11 @@ interface Props {
 
 function OddsRow({ failures, share, half }: Props): ReactNode {
   const { t, percent } = useWords()
+  const width = useLargeText() ? 'w-full' : half ? 'w-1/2' : 'w-1/3'
   return (
     <Spoken
       testID={`odds-${failures}`}
-      className={`flex-row flex-wrap items-center justify-between gap-x-1 px-1.5 pb-2 ${half ? 'w-1/2' : 'w-1/3'}`}
+      className={`flex-row flex-wrap items-center justify-between gap-x-1 px-1.5 pb-2 web:min-w-min ${width}`}
     >
       <AppText kind="caption" className="max-w-full">
         {t('strip.failed', { count: failures })}

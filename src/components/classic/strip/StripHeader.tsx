@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import type { FailureOutcome } from '@/engine'
 import { arrayStatus } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
+import { useLargeText } from '@/lib/layout/useLargeText'
 import { restoreAllDrives } from '@/stores/failedDrivesStore'
 import AppText from '../../ui/AppText'
 import Badge from '../../ui/Badge'
@@ -12,22 +13,24 @@ interface Props {
   outcome: FailureOutcome | null
 }
 
-/** As tall with a status as without, so that the drives stay under the thumb. */
+/** As tall with a status as without, so that the drives stay under the thumb. In a narrow card the title gives way. */
 export default function StripHeader({ outcome }: Props): ReactNode {
   const words = useWords()
   const { t } = words
+  const largeText = useLargeText()
+  const statusWidth = largeText ? 'min-w-full' : 'min-w-[45%] web:min-w-min'
 
   return (
     <View className="-mb-2 -mt-2.5 flex-row flex-wrap items-center gap-x-2">
-      <AppText role="heading" kind="section">
+      <AppText role="heading" kind="section" className={outcome ? 'hidden roomy:flex' : ''}>
         {t('strip.title')}
       </AppText>
       {/* Two views: a phone breaks the inner row by percentages of the outer one. */}
-      <View className="min-w-[60%] flex-1">
+      <View className={`flex-1 ${largeText ? 'min-w-full' : 'min-w-[60%] web:min-w-min'}`}>
         <View className="min-h-touch flex-row flex-wrap content-center items-center justify-end gap-x-2">
           {outcome ? (
             <>
-              <View className="min-w-[55%] flex-1 items-end">
+              <View className={`flex-1 items-end ${statusWidth}`}>
                 <Badge
                   text={arrayStatus(words, outcome)}
                   tone={outcome.lostGroups.length > 0 ? 'bad' : 'caution'}

@@ -18,7 +18,7 @@ interface Props {
 export default function TabTitle({ tab, topic, onInfo, children }: Props): ReactNode {
   const { t } = useWords()
   return (
-    <View className="-mb-1 -mr-2 mt-2 min-h-touch flex-row flex-wrap items-center justify-end gap-x-1 wide:mr-0">
+    <View className="-mb-1 -mr-2 mt-2 min-h-touch flex-row flex-wrap content-center items-center justify-end gap-x-1 wide:mr-0">
       <AppText role="heading" kind="title" className="max-w-full grow">
         {t(`tab.${tab}`)}
       </AppText>

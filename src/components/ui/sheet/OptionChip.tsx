@@ -29,7 +29,7 @@ export default function OptionChip(props: Props): ReactNode {
       testID={testID}
       className={`m-[0.6%] min-h-[46px] items-center justify-center rounded-field border ${WIDTHS[columns]} ${box}`}
     >
-      <AppText kind="value" className={color}>
+      <AppText kind="value" className={`px-0.5 text-[13px] roomy:text-[15px] ${color}`}>
         {name}
       </AppText>
       {figure !== undefined && (

@@ -16,13 +16,17 @@ interface Props<Value> {
 
 export default function OptionList<Value>(props: Props<Value>): ReactNode {
   const { options, chosen, columns, header, onPick } = props
-  const { scrolling, onChosenLayout, moreAbove, moreBelow } = useListScroll()
+  const { scrolling, onOptionsLayout, onChosenLayout, moreAbove, moreBelow } = useListScroll()
 
   return (
     <View className="shrink">
       <ScrollView {...scrolling} keyboardShouldPersistTaps="handled" testID="options">
         {header}
-        <View role="radiogroup" className={columns && 'flex-row flex-wrap'}>
+        <View
+          role="radiogroup"
+          onLayout={onOptionsLayout}
+          className={columns && 'flex-row flex-wrap'}
+        >
           {options.map(({ value, testID, ...choice }, position) => {
             const option = {
               ...choice,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { choiceState } from '@/lib/a11y/states'
 import { NO_FIGURE } from '@/lib/i18n/words'
+import { useLargeText } from '@/lib/layout/useLargeText'
 import AppText from '../AppText'
 import Icon from '../Icon'
 import Touchable from '../Touchable'
@@ -14,6 +15,7 @@ interface Props extends OptionProps {
 export default function OptionRow(props: Props): ReactNode {
   const { name, lead, detail, caution, figure, note, chosen, framed, onPress, onLayout, testID } =
     props
+  const nameWidth = useLargeText() ? 'min-w-full' : 'min-w-[45%] web:min-w-min'
   const color = chosen ? 'text-accent' : figure === null ? 'text-muted' : ''
   return (
     <Touchable
@@ -23,7 +25,7 @@ export default function OptionRow(props: Props): ReactNode {
       testID={testID}
       className={`min-h-[46px] flex-row flex-wrap content-center items-center justify-end gap-x-2 border-border ${framed ? 'grow rounded-card border bg-card px-3.5 py-2.5' : 'border-t py-1.5'}`}
     >
-      <AppText kind="value" className={`min-w-[50%] flex-1 ${color}`}>
+      <AppText kind="value" className={`flex-1 ${nameWidth} ${color}`}>
         {name}
         {lead && <AppText kind="strong">{`\n${lead}`}</AppText>}
         {detail && <AppText kind="caption">{`\n${detail}`}</AppText>}

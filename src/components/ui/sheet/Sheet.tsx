@@ -57,6 +57,7 @@ export default function Sheet({ title, subtitle, slide, children }: Props): Reac
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, justifyContent: 'flex-end' }}>
         <Touchable
           aria-hidden
+          role="none"
           accessible={false}
           tabIndex={-1}
           // A number pad has no key that puts it away, and closing would lose what was typed.
@@ -86,7 +87,7 @@ export default function Sheet({ title, subtitle, slide, children }: Props): Reac
                   ref={heading}
                   role="heading"
                   tabIndex={-1}
-                  className="flex-1 flex-row flex-wrap items-center gap-x-3 outline-none"
+                  className="flex-1 flex-row flex-wrap items-center gap-x-3 py-1 outline-none"
                 >
                   <AppText kind="section" className="max-w-full">
                     {title}
