@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import { AccessibilityInfo, ScrollView, View } from 'react-native'
+import { AccessibilityInfo, Platform, ScrollView, View } from 'react-native'
 import InfoPane from '@/components/learn/InfoPane'
 import CautionBadge from '@/components/result/CautionBadge'
 import NeverShorter from '@/components/ui/NeverShorter'
@@ -7,7 +7,7 @@ import Notice from '@/components/ui/Notice'
 import Pane from '@/components/ui/panes/Pane'
 import ResultsPane from '@/components/ui/panes/ResultsPane'
 import StayPut from '@/components/ui/panes/StayPut'
-import { byId, isShown, layOut, scrollTo, show, tap } from '../support/screen'
+import { byId, isShown, layOut, scrollTo, show, tap, wait } from '../support/screen'
 
 const scrolledTo = () => ScrollView.prototype.scrollTo.mock.calls.map(([{ y }]) => y)
 
@@ -31,6 +31,7 @@ test('the pinned line shows once the figures have scrolled away, however tall th
     return isShown('pinned')
   }
   expect([120, 150, 900, 0].map(pinnedAt)).toEqual([false, true, true, false])
+  expect(byId('pane-first').props.scrollEventThrottle).toBeLessThan(17)
 })
 
 test.each([
@@ -67,6 +68,10 @@ test.each([
   placeCardAt(...tops)
   screen.rerender(pane(2))
   expect(scrolledTo()).toEqual(scrolls)
+
+  // Android needs the scroll again, once the new content is mounted.
+  await wait(100)
+  expect(scrolledTo()).toEqual(Platform.OS === 'android' ? [...scrolls, ...scrolls] : scrolls)
 })
 
 test('a card that must not shrink keeps its greatest height, until it is released', async () => {

@@ -7,3 +7,6 @@ export const SIDE_MARGIN = 16
 
 /** A card's padding and border, on one side. */
 export const CARD_INSET = 15
+
+/** As a scroll's throttle, in ms. With a longer one, Android drops the last event of a fling. */
+export const EVERY_FRAME = 16

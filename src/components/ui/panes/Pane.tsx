@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { use, useState, type ReactNode } from 'react'
 import { ScrollView, View, type NativeScrollEvent } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { SIDE_MARGIN } from '@/lib/layout/metrics'
+import { EVERY_FRAME, SIDE_MARGIN } from '@/lib/layout/metrics'
 import { usePanes } from '@/lib/layout/usePanes'
 import { paneScroll, PaneScrollContext } from './paneScroll'
 
@@ -41,7 +41,7 @@ export default function Pane(props: Props): ReactNode {
       <ScrollView
         ref={scroller}
         tabIndex={0}
-        scrollEventThrottle={50}
+        scrollEventThrottle={EVERY_FRAME}
         onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent))}
         onContentSizeChange={
           offsetFor &&

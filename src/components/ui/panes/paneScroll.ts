@@ -1,8 +1,9 @@
 import { createContext, createRef, type RefObject } from 'react'
-import type { ScrollView, View } from 'react-native'
+import { Platform, type ScrollView, type View } from 'react-native'
 import { moveFocusTo } from '@/lib/a11y/screenReader'
 
 const MARGIN = 8
+const MOUNT_MS = 50
 /** Left clear at the top for the pinned line. */
 const PINNED_ROOM = 48
 
@@ -41,7 +42,11 @@ export function paneScroll(): PaneScroll {
   function scrollBy(distance: number, animated: boolean): void {
     const at = measure(content.current)
     if (!at || Math.abs(distance) < 0.5) return
-    scroller.current?.scrollTo({ y: Math.max(at.frame.top - at.box.top + distance, 0), animated })
+    const y = Math.max(at.frame.top - at.box.top + distance, 0)
+    const scroll = (): void => scroller.current?.scrollTo({ y, animated })
+    scroll()
+    // Android scrolls before it mounts a change, and so stops at the end of the old content.
+    if (Platform.OS === 'android' && !animated) setTimeout(scroll, MOUNT_MS)
   }
 
   const controls: PaneControls = {

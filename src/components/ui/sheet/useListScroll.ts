@@ -1,5 +1,6 @@
 import { useRef, useState, type Ref } from 'react'
 import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native'
+import { EVERY_FRAME } from '@/lib/layout/metrics'
 
 const SLACK = 4
 
@@ -43,7 +44,7 @@ export function useListScroll(): ListScroll {
   return {
     scrolling: {
       ref: list,
-      scrollEventThrottle: 50,
+      scrollEventThrottle: EVERY_FRAME,
       onLayout: ({ nativeEvent }) => learn({ viewport: nativeEvent.layout.height, centred: false }),
       onContentSizeChange: (_width, content) => learn({ content }),
       onScroll: ({ nativeEvent }) => learn({ offset: nativeEvent.contentOffset.y }),
