@@ -5,6 +5,7 @@ import {
   baysOf,
   calculateNas,
   drivesBeyond,
+  drivesIn,
   parityOf,
   SYSTEM_RULES,
   withBayCount,
@@ -43,12 +44,25 @@ export function stepParity(by: number): void {
 
 export type ConfirmRemoval = (drives: Drive[], onAccept: () => void) => void
 
+function onceConfirmed(dropped: Drive[], confirm: ConfirmRemoval, apply: () => void): void {
+  if (dropped.length === 0) apply()
+  else confirm(dropped, apply)
+}
+
+/** Drives in other bays give way only after a confirmation. */
+export function fillBays(index: number, sizeTB: number, fill: Fill, confirm: ConfirmRemoval): void {
+  const { bays } = useNasStore.getState()
+  const filled = withBaySize(bays, index, sizeTB, fill)
+  const replaced = drivesIn(bays).filter(
+    (drive) => drive.index !== index && drive !== filled[drive.index],
+  )
+  onceConfirmed(replaced, confirm, () => setBaySize(index, sizeTB, fill))
+}
+
 /** Drives that no longer fit go only after a confirmation. */
 export function changeBays(bays: Bay[], confirm: ConfirmRemoval): void {
   const dropped = drivesBeyond(useNasStore.getState().bays, bays.length)
-  const apply = (): void => changeNas({ bays })
-  if (dropped.length === 0) apply()
-  else confirm(dropped, apply)
+  onceConfirmed(dropped, confirm, () => changeNas({ bays }))
 }
 
 /** A count above the system's limit, such as 20 bays on a Synology, comes down a step at a time. */

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react'
 import { PRESET_SIZES_TB, type Bay, type Fill } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import { setBaySize } from '@/stores/nasStore'
+import { fillBays, setBaySize } from '@/stores/nasStore'
 import Segmented from '../../ui/fields/Segmented'
 import SizePicker from '../../ui/sheet/SizePicker'
+import { confirmRemoval } from '../confirmRemoval'
 
 interface Props {
   bays: Bay[]
@@ -12,7 +13,8 @@ interface Props {
 }
 
 export default function BayPicker({ bays, index, onClose }: Props): ReactNode {
-  const { t } = useWords()
+  const words = useWords()
+  const { t } = words
   const [fill, setFill] = useState<Fill>('one')
   const othersEmpty = bays.some((bay) => bay.sizeTB === null && bay.index !== index)
   const fills: Fill[] = othersEmpty ? ['one', 'empty', 'all'] : ['one', 'all']
@@ -32,8 +34,7 @@ export default function BayPicker({ bays, index, onClose }: Props): ReactNode {
       }
       sizesTB={PRESET_SIZES_TB}
       sizeTB={bays[index].sizeTB}
-      onPick={(sizeTB) => setBaySize(index, sizeTB, fill)}
-      // Never every bay at once: no drive goes without a confirmation.
+      onPick={(sizeTB) => fillBays(index, sizeTB, fill, confirmRemoval(words))}
       onEmpty={fill === 'one' ? () => setBaySize(index, null) : undefined}
       onClose={onClose}
     />
