@@ -49,7 +49,9 @@ export function chooseSetup(changes: Partial<ClassicConfig>): void {
 }
 
 export function setupAtLevel(level: Level): ClassicConfig {
-  return withLevel({ ...useClassicStore.getState(), groupCount: chosenGroups }, level)
+  const { config, result } = classicSetup.getState()
+  const alreadyThere = level === config.level && result.valid
+  return alreadyThere ? config : withLevel({ ...config, groupCount: chosenGroups }, level)
 }
 
 export function pickLevel(level: Level): void {

@@ -76,6 +76,12 @@ describe('looking at another level changes nothing', () => {
   test.each([
     ['as restored', ['Z2', 24, 8, 3], via('RAID10', 'Z2'), '3 × 8'],
     ['never grouped', ['RAID5', 8], via('RAID60', 'Z2'), '1 × 8'],
+    [
+      'of the level that is already chosen',
+      ['RAID5', 9],
+      `${via('RAID50')} classic-drives option-12 ${via('RAID50')}`,
+      '3 × 4',
+    ],
     ['from the picker', ['Z1', 24], `classic-groups option-8 ${via('Z3', 'Z1')}`, '8 × 3'],
     [
       'by a fix',
