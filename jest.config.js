@@ -7,12 +7,15 @@ function phone(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/{app,components}/*.test.tsx'],
+    snapshotResolver: '<rootDir>/tests/support/sharedSnapshots.js',
     moduleNameMapper: {
-      '\\.svg$': '<rootDir>/tests/support/svgStandIn.ts',
       '\\.css$': '<rootDir>/tests/support/registerStyles.ts',
       ...moduleNameMapper,
     },
-    transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
+    transform: {
+      '\\.[jt]sx?$': ['babel-jest', { caller }],
+      '\\.svg$': '<rootDir>/tests/support/svgStandIn.js',
+    },
     transformIgnorePatterns: [
       '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|nativewind))',
     ],

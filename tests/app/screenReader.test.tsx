@@ -92,3 +92,17 @@ test("VoiceOver is given the app's language, not the device's, for all that it r
   )
   expect(new Set(read.map(({ props }) => props.accessibilityLanguage))).toEqual(new Set(['ja']))
 })
+
+test('a change on NAS is announced too, and only by the tab in view', async () => {
+  await launch()
+  await tap('tab-nas bay-0 option-8')
+  await wait(1000)
+  await tap('nas-system option-RAIDZ3')
+  await wait(1000)
+  await tap('nas-fix tab-classic')
+  await wait(1000)
+  expect(spoken()).toEqual([
+    '20 TB usable, 28 TB raw, 71.4% efficiency',
+    'ZFS RAID-Z3 needs at least 5 drives',
+  ])
+})

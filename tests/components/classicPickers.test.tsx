@@ -179,6 +179,11 @@ describe('the target sheet', () => {
       'target-out-of-reach',
       'That is out of reach. With 30 TB drives, RAID 6 gives at most 660 TB in this app.',
     ],
+    [
+      '700 TiB',
+      'target-out-of-reach',
+      'That is out of reach. With 30 TB drives, RAID 6 gives at most 600.27 TiB in this app.',
+    ],
     ['2,401', 'target-amount-error', 'That is too large. Enter 0.1 to 2,400 TB.'],
     ['a lot', 'target-amount-error', 'That is not a number. Enter 0.1 to 2,400 TB.'],
   ])('explains %s, and leaves the setup alone', async (typed, testID, message) => {
