@@ -126,3 +126,25 @@ test("in two panes, Learn's sheet is still open after a visit to another tab", a
   await tap('tab-learn', 'learn-UNRAID', 'tab-nas', 'tab-learn')
   expect(byId('info-sheet')).toHaveTextContent(/Each data drive has its own filesystem/)
 })
+
+test.each([
+  [
+    'classic',
+    'classic-target classic-info classic-level working',
+    'classic-usable drive-strip ratings rebuild-risk',
+  ],
+  ['nas', 'nas-info nas-system bay-3 nas-compare baseline', 'nas-usable nas-drawing upgrade'],
+  ['learn', 'learn-language basics learn-SHR disclaimers', 'info-sheet ratings'],
+])(
+  'in two panes, %s has its inputs on the left and its results on the right',
+  async (tab, left, right) => {
+    await launch({ size: [1114, 720], records: { prefs: { tab, language: 'system' } } })
+    const wanted = new RegExp(`^(${`${left} ${right}`.replaceAll(' ', '|')})$`)
+    const idsIn = (pane) =>
+      within(byId(pane))
+        .getAllByTestId(wanted)
+        .map(({ props }) => props.testID)
+        .join(' ')
+    expect([idsIn('pane-first'), idsIn('pane-second')]).toEqual([left, right])
+  },
+)

@@ -59,6 +59,13 @@ test('a choice acts at once and only once, and the sheet slides out before it cl
   expect(onClose).toHaveBeenCalledTimes(1)
 })
 
+test('it starts below the window, and slides in', async () => {
+  const timing = jest.spyOn(Animated, 'timing').mockReturnValueOnce({ start() {} })
+  await open()
+  expect(byId('sheet-slide')).toHaveStyle({ transform: [{ translateY: 844 }] })
+  expect(timing.mock.lastCall[1].toValue).toBe(0)
+})
+
 test('with reduced motion it closes without moving', async () => {
   const timing = jest.spyOn(Animated, 'timing')
   await open({ motion: false })

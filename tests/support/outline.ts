@@ -8,6 +8,7 @@ function lookOf({ type, props }) {
   const { color, backgroundColor, borderColor, borderStyle, fontFamily, fontSize, opacity } =
     StyleSheet.flatten(props.style) ?? {}
   const { selected, checked, disabled } = props.accessibilityState ?? {}
+  const spoken = props['aria-label'] ?? props.accessibilityLabel
   return [
     type === 'Icon' && `icon ${props.name} ${tokenOf(props.color)}`,
     fontSize && `${fontSize}${fontFamily.includes('Bold') ? 'b' : ''} ${tokenOf(color)}`,
@@ -17,10 +18,13 @@ function lookOf({ type, props }) {
     opacity < 1 && 'dim',
     (selected || checked) && 'chosen',
     disabled && 'disabled',
+    props.inputMode && `${props.inputMode} keypad`,
+    props.role === 'heading' && 'heading',
+    spoken && `says '${spoken.replaceAll('\u00a0', ' ')}'`,
   ].filter(Boolean)
 }
 
-/** What a view shows, as indented lines of text, icons, colours and states, with no layout. */
+/** What a view shows, as indented lines of text, icons, colours, states and labels, with no layout. */
 export function outline(node, depth = 0) {
   if (typeof node === 'string')
     return [`${'  '.repeat(depth)}${JSON.stringify(node.replaceAll('\u00a0', ' '))}`]
