@@ -1,4 +1,5 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' }
+const snapshotResolver = '<rootDir>/tests/support/sharedSnapshots.js'
 
 /** The whole app on one platform's preset, compiled as Metro compiles it. */
 function phone(platform) {
@@ -7,7 +8,7 @@ function phone(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/{app,components}/*.test.tsx'],
-    snapshotResolver: '<rootDir>/tests/support/sharedSnapshots.js',
+    snapshotResolver,
     moduleNameMapper: {
       '\\.css$': '<rootDir>/tests/support/registerStyles.ts',
       ...moduleNameMapper,
@@ -31,6 +32,7 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/tests/{engine,unit}/*.test.ts'],
       moduleNameMapper,
+      snapshotResolver,
       transform: {
         '\\.ts$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
       },
