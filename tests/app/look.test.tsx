@@ -8,7 +8,8 @@ const records = {
   nas: nas('SHR2', [4, 8, null, 8, 12]),
 }
 
-// Catches what no figure shows: a swapped icon, colour, weight or state. Read a diff before you accept it.
+// Catches what no figure shows: a swapped icon, colour, weight or state.
+// Read a diff before you accept it.
 test.each([
   ['Classic', 'drive-2', 'pane-first'],
   ["Classic's inputs at a limit", 'classic-drives option-1', 'classic-inputs'],

@@ -3,7 +3,7 @@ import { fireEvent } from '@testing-library/react-native'
 import { classic, nas, times } from '../support/configs'
 import { byId, isShown, launch, ON_NAS, tap, textOf } from '../support/phone'
 
-/** In a pane 500 tall and unscrolled, puts each view at the height that `topOf` gives for its props. */
+/** In a pane 500 tall and unscrolled, puts each view at the height that `topOf` gives. */
 function placeViews(topOf) {
   ScrollView.prototype.getNativeScrollRef.mockReturnValue({
     getBoundingClientRect: () => ({ top: 0, bottom: 500 }),

@@ -11,7 +11,7 @@ import { byId, isShown, layOut, scrollTo, show, tap, wait } from '../support/scr
 
 const scrolledTo = () => ScrollView.prototype.scrollTo.mock.calls.map(([{ y }]) => y)
 
-/** A pane from 100 to 600 on the screen, scrolled by 50, whose one measured card is at `tops` in turn. */
+/** A pane from 100 to 600 on the screen, scrolled by 50, with its card at `tops` in turn. */
 function placeCardAt(...tops) {
   ScrollView.prototype.getNativeScrollRef.mockReturnValue({
     getBoundingClientRect: () => ({ top: 100, bottom: 600 }),

@@ -31,7 +31,8 @@ test.each(measured('openzfs'))(
 )
 
 test('above 2 PiB a group has metaslabs of 32 GiB, not 16', () => {
-  // 23 × 100 TB holds 66,938 of them. RAID-Z1 that wide keeps 481/512, and reserves 128 GiB less the log.
+  // 23 × 100 TB holds 66,938 of them.
+  // RAID-Z1 that wide keeps 481/512, and reserves 128 GiB less the log.
   const [metaslab, share] = [32 * 2 ** 30, 481 / 512]
   const reserve = 128 * 2 ** 30 - metaslab * share
   expect(modelOpenZfsPool({ groups: 1, width: 23, tolerance: 1 }, 100e12).reportedBytes).toBe(

@@ -24,7 +24,7 @@ function lookOf({ type, props }) {
   ].filter(Boolean)
 }
 
-/** What a view shows, as indented lines of text, icons, colours, states and labels, with no layout. */
+/** What a view shows, as indented lines of text, icons, colours, states and labels. */
 export function outline(node, depth = 0) {
   if (typeof node === 'string')
     return [`${'  '.repeat(depth)}${JSON.stringify(node.replaceAll('\u00a0', ' '))}`]

@@ -49,8 +49,8 @@ export function sparesOf({ level, spareCount = 0 }: ClassicConfig): number {
 export const TOP_RATING = 5
 
 /**
- * Relative, not benchmarks. Speed follows the multiples in speed.ts; availability weighs the failures
- * always survived, and how much a rebuild reads.
+ * Relative, not benchmarks. Speed follows the multiples in speed.ts; availability weighs the
+ * failures always survived, and how much a rebuild reads.
  */
 export const LEVEL_RATINGS: Record<Level, { speed: number; availability: number }> = {
   RAID0: { speed: 5, availability: 1 },

@@ -13,7 +13,10 @@ interface Props {
   outcome: FailureOutcome | null
 }
 
-/** As tall with a status as without, so that the drives stay under the thumb. In a narrow card the title gives way. */
+/**
+ * As tall with a status as without, so that the drives stay under the thumb. In a narrow card the
+ * title gives way.
+ */
 export default function StripHeader({ outcome }: Props): ReactNode {
   const words = useWords()
   const { t } = words
