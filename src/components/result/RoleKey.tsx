@@ -13,17 +13,14 @@ interface Props {
 /** Names the roles that are drawn. */
 export default function RoleKey({ segments, names }: Props): ReactNode {
   const { t } = useWords()
-  const [data, parity, mirror, unused] = ROLES.map(
-    (role) =>
-      segments.some((drive) => drive.some((part) => part.role === role)) &&
-      (names?.[role] ?? t(`role.${role}`)),
+  const drawn = ROLES.filter((role) =>
+    segments.some((drive) => drive.some((part) => part.role === role)),
   )
   return (
     <View testID="role-key" className="max-w-full flex-row flex-wrap items-start gap-x-3 gap-y-1">
-      {data && <RoleSwatch role="data" name={data} />}
-      {parity && <RoleSwatch role="parity" name={parity} />}
-      {mirror && <RoleSwatch role="mirror" name={mirror} />}
-      {unused && <RoleSwatch role="unused" name={unused} />}
+      {drawn.map((role) => (
+        <RoleSwatch key={role} role={role} name={names?.[role] ?? t(`role.${role}`)} />
+      ))}
     </View>
   )
 }
