@@ -20,13 +20,7 @@ export {
   sparesOf,
   TOP_RATING,
 } from './classic/levels'
-export {
-  REBUILD_MB_PER_SECOND,
-  rebuildOf,
-  speedOf,
-  type Rebuild,
-  type Speed,
-} from './classic/speed'
+export { REBUILD_MB_PER_SECOND, rebuildOf, speedOf } from './classic/speed'
 export { largestTarget, sizeToTarget } from './classic/target'
 export { workingOf, type Drives, type ZfsWorking } from './classic/working'
 

@@ -40,6 +40,5 @@ function describe(words: Words, config: NasConfig, result: NasResult): string {
 
   if (zfsEstimateTiB === null) return facts.join(' · ')
   const estimate = t('field.spoken', { label: t('result.zfsEstimate'), value: tib(zfsEstimateTiB) })
-  return `${estimate}
-${facts.join(' · ')}`
+  return `${estimate}\n${facts.join(' · ')}`
 }
