@@ -1,7 +1,7 @@
 import { create } from 'zustand'
 import { shallow } from 'zustand/shallow'
 import type { Baseline, NasConfig } from '@/engine'
-import { changeNas, nasSetup, useNasStore } from './nasStore'
+import { changeNas, calculatedNas, useNasStore } from './nasStore'
 
 export const useBaselineStore = create<Baseline | null>(() => null)
 
@@ -27,7 +27,7 @@ function undoably(action: Undo['action'], act: () => void): void {
 }
 
 export function saveBaseline(): void {
-  const { config, result } = nasSetup.getState()
+  const { config, result } = calculatedNas.getState()
   undoably('save', () =>
     useBaselineStore.setState({ config, savedAt: new Date().toISOString(), result }, true),
   )

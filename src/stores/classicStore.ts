@@ -19,7 +19,7 @@ export const useClassicStore = create<ClassicConfig>(() => ({
   groupCount: 1,
 }))
 
-export const classicSetup = derive(useClassicStore, (config) => {
+export const calculatedClassic = derive(useClassicStore, (config) => {
   const result = calculateClassic(config)
   // While the setup is invalid, the cards that describe an array are stowed, drawn for its fix.
   const drawn = nearestValid(config)
@@ -49,7 +49,7 @@ export function chooseSetup(changes: Partial<ClassicConfig>): void {
 }
 
 export function setupAtLevel(level: Level): ClassicConfig {
-  const { config, result } = classicSetup.getState()
+  const { config, result } = calculatedClassic.getState()
   const alreadyThere = level === config.level && result.valid
   return alreadyThere ? config : withLevel({ ...config, groupCount: chosenGroups }, level)
 }

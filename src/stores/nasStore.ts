@@ -21,7 +21,7 @@ export const useNasStore = create<NasConfig>(() => ({
   parityCount: 1,
 }))
 
-export const nasSetup = derive(useNasStore, (config) => ({
+export const calculatedNas = derive(useNasStore, (config) => ({
   config,
   result: calculateNas(config),
 }))

@@ -1,5 +1,5 @@
 import { clearBaseline, saveBaseline, useBaselineStore } from '@/stores/baselineStore'
-import { changeClassic, classicSetup, useClassicStore } from '@/stores/classicStore'
+import { changeClassic, calculatedClassic, useClassicStore } from '@/stores/classicStore'
 import { changeNas, useNasStore } from '@/stores/nasStore'
 import { changePrefs, usePrefsStore } from '@/stores/prefsStore'
 import { connectRecords } from '@/stores/records'
@@ -33,7 +33,7 @@ test('the records of format 1 open whole', async () => {
 
 test('a record from 1.0.0 has no spares, and a count is stored once it is chosen', async () => {
   const storage = await launch(memoryStorage(RECORDS))
-  expect(classicSetup.getState().result).toMatchObject({ rawTB: 122.88, unusedTB: 0 })
+  expect(calculatedClassic.getState().result).toMatchObject({ rawTB: 122.88, unusedTB: 0 })
   changeClassic({ spareCount: 2 })
   await settle()
   await launch(storage)

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { keepsOtherDrives, LEVEL_RULES } from '@/engine'
-import { classicSetup } from '@/stores/classicStore'
+import { calculatedClassic } from '@/stores/classicStore'
 import ResultCard from '../result/ResultCard'
 import WideRaidzNotice from '../result/WideRaidzNotice'
 import Stowable from '../ui/Stowable'
@@ -11,7 +11,7 @@ import SpeedCard from './SpeedCard'
 import DriveStrip from './strip/DriveStrip'
 
 export default function ClassicResults(): ReactNode {
-  const { config, result, drawn } = useStore(classicSetup)
+  const { config, result, drawn } = useStore(calculatedClassic)
 
   return (
     <>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { LEVEL_RULES, workingOf, ZFS_RESERVE_DIVISOR as divisor, type Drives } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import { classicSetup } from '@/stores/classicStore'
+import { calculatedClassic } from '@/stores/classicStore'
 import AppText from '../ui/AppText'
 import Card from '../ui/Card'
 import Stowable from '../ui/Stowable'
@@ -11,7 +11,7 @@ import WorkingLine, { IN_TIB } from './WorkingLine'
 
 export default function WorkingCard(): ReactNode {
   const { t, tb, tib, driveSize } = useWords()
-  const { result, drawn } = useStore(classicSetup)
+  const { result, drawn } = useStore(calculatedClassic)
   const { level, driveCount, driveSizeTB } = drawn.config
   const { reportedTiB, zfsEstimateTiB } = drawn.result
   const { raw, spare, redundant, usable, zfs } = workingOf(drawn.config, drawn.geometry)

@@ -12,7 +12,7 @@ import {
   useBaselineStore,
   useUndoStore,
 } from '@/stores/baselineStore'
-import { nasSetup } from '@/stores/nasStore'
+import { calculatedNas } from '@/stores/nasStore'
 import AppText from '../ui/AppText'
 import Button from '../ui/Button'
 import Card from '../ui/Card'
@@ -24,7 +24,7 @@ export default function BaselineCard(): ReactNode {
   const { t } = words
   const baseline = useBaselineStore()
   const undo = useUndoStore()
-  const valid = useStore(nasSetup, ({ result }) => result.valid)
+  const valid = useStore(calculatedNas, ({ result }) => result.valid)
 
   // A revert can add or remove 28 bays above this card, and its Undo must stay in view.
   const [presses, setPresses] = useState(0)

@@ -4,7 +4,7 @@ import { useStore } from 'zustand'
 import { drivesIn } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { usePanes } from '@/lib/layout/usePanes'
-import { nasSetup } from '@/stores/nasStore'
+import { calculatedNas } from '@/stores/nasStore'
 import RoleKey from '../result/RoleKey'
 import AppText from '../ui/AppText'
 import Card from '../ui/Card'
@@ -15,7 +15,7 @@ const MOST_IN_ONE_COLUMN = 10
 export default function DriveDrawing(): ReactNode {
   const { t } = useWords()
   const { twoPanes } = usePanes()
-  const { config, result } = useStore(nasSetup)
+  const { config, result } = useStore(calculatedNas)
   const drives = drivesIn(config.bays)
   const { valid, segments } = result
   if (!valid) return null

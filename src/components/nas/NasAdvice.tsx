@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { useWords } from '@/lib/i18n/words'
-import { nasSetup } from '@/stores/nasStore'
+import { calculatedNas } from '@/stores/nasStore'
 import WideRaidzNotice from '../result/WideRaidzNotice'
 import Notice from '../ui/Notice'
 
 export default function NasAdvice(): ReactNode {
   const { t } = useWords()
-  const { result } = useStore(nasSetup)
+  const { result } = useStore(calculatedNas)
 
   return result.warnings.map((advice) =>
     advice.code === 'WIDE_RAIDZ' ? (

@@ -3,14 +3,14 @@ import { useStore } from 'zustand'
 import { drivesIn, mostCommonSize, type NasConfig, type NasError } from '@/engine'
 import { nasReason } from '@/lib/i18n/phrases'
 import { useWords, type Words } from '@/lib/i18n/words'
-import { changeBays, nasSetup } from '@/stores/nasStore'
+import { changeBays, calculatedNas } from '@/stores/nasStore'
 import Button from '../ui/Button'
 import Notice from '../ui/Notice'
 import { confirmRemoval } from './confirmRemoval'
 
 export default function NasErrorNotice(): ReactNode {
   const words = useWords()
-  const { config, result } = useStore(nasSetup)
+  const { config, result } = useStore(calculatedNas)
   const { error } = result
   if (!error) return null
 

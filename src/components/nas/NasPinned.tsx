@@ -3,12 +3,12 @@ import { useStore } from 'zustand'
 import { nasReason } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
-import { nasSetup } from '@/stores/nasStore'
+import { calculatedNas } from '@/stores/nasStore'
 import PinnedResult from '../result/PinnedResult'
 
 export default function NasPinned(): ReactNode {
   const words = useWords()
-  const { config, result } = useStore(nasSetup)
+  const { config, result } = useStore(calculatedNas)
   const reason = result.error && nasReason(words, config, result.error)
   return (
     <PinnedResult

@@ -4,7 +4,7 @@ import { calculateNas, differenceFrom, drivesIn, realLimitOf, SYSTEM_RULES } fro
 import { realLimitNote } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { useBaselineStore } from '@/stores/baselineStore'
-import { nasSetup } from '@/stores/nasStore'
+import { calculatedNas } from '@/stores/nasStore'
 import Figure from '../result/Figure'
 import FigureRow from '../result/FigureRow'
 import ResultCard from '../result/ResultCard'
@@ -15,7 +15,7 @@ import BaselineChange from './BaselineChange'
 export default function NasResultCard(): ReactNode {
   const words = useWords()
   const { t, tb } = words
-  const { config, result } = useStore(nasSetup)
+  const { config, result } = useStore(calculatedNas)
   const baseline = useBaselineStore()
   const limit = realLimitOf(config)
   const difference = baseline && differenceFrom(calculateNas(baseline.config), result)
