@@ -1,7 +1,7 @@
 export * from './types'
 export * from './limits'
 export { toGB, toTB } from './units'
-export { WIDEST_ADVISED_RAIDZ, ZFS_RESERVE_DIVISOR } from './zfs'
+export { ZFS_RESERVE_DIVISOR } from './zfs'
 
 export { calculateClassic } from './classic/calculate'
 export { nearestValid } from './classic/errors'
@@ -12,6 +12,7 @@ export {
   type FailureOutcome,
 } from './classic/failures'
 export { geometryOf, groupCountRange, validGroupCounts, withLevel } from './classic/geometry'
+export { setupAtLevel, splitOnLeaving } from './classic/levelChoice'
 export {
   canRebuild,
   hasGroups,

@@ -24,6 +24,8 @@ export const SPARE_RANGE: Range = { min: 0, max: 4 }
 export const BAY_RANGE: Range = { min: 2, max: 30 }
 export const PARITY_RANGE: Range = { min: 1, max: 6 }
 
+export const WIDEST_ADVISED_GROUP = 12
+
 export function clamp(value: number, { min, max }: Range): number {
   return Math.min(Math.max(value, min), max)
 }

@@ -31,13 +31,18 @@ export type System = (typeof SYSTEMS)[number]
 export const ROLES = ['data', 'parity', 'mirror', 'unused'] as const
 export type Role = (typeof ROLES)[number]
 
-export interface ClassicConfig {
-  level: Level
+export interface Split {
   driveCount: number
-  driveSizeTB: number
   groupCount: number
+}
+
+export interface ClassicConfig extends Split {
+  level: Level
+  driveSizeTB: number
   /** Hot spares, on top of `driveCount`. Absent means none. */
   spareCount?: number
+  /** The split to come back to after a look at other levels. It changes no figure. */
+  chosenSplit?: Split
 }
 
 export interface Bay {

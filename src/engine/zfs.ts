@@ -1,10 +1,9 @@
-import { clamp } from './limits'
+import { clamp, WIDEST_ADVISED_GROUP } from './limits'
 import type { Geometry, WideRaidzWarning } from './types'
 import { GIB, KIB, MIB } from './units'
 
 export const ZFS_RESERVE_DIVISOR = 32
 export const SHARE_STEPS = 512
-export const WIDEST_ADVISED_RAIDZ = 12
 
 const RECORD_SECTORS = 32
 const DRIVE_ALIGNMENT = 256 * KIB
@@ -41,7 +40,7 @@ export function modelOpenZfsPool(geometry: Geometry, driveBytes: number): OpenZf
 }
 
 export function adviseOnRaidzWidth(width: number): WideRaidzWarning[] {
-  return width > WIDEST_ADVISED_RAIDZ ? [{ code: 'WIDE_RAIDZ', width }] : []
+  return width > WIDEST_ADVISED_GROUP ? [{ code: 'WIDE_RAIDZ', width }] : []
 }
 
 /** ZFS prices all free space at what one 128 KiB record costs. */

@@ -3,11 +3,9 @@ import {
   calculateClassic,
   clamp,
   DRIVE_RANGE,
-  hasGroups,
   nearestValid,
-  withLevel,
+  splitOnLeaving,
   type ClassicConfig,
-  type Level,
 } from '@/engine'
 import { change } from './change'
 import { derive } from './derive'
@@ -31,31 +29,10 @@ export const calculatedClassic = derive(useClassicStore, (config) => {
 })
 
 export function changeClassic(changes: Partial<ClassicConfig>): void {
-  change(useClassicStore, changes)
-}
-
-/** What the user last chose, which a look at another level must not change. Never stored. */
-let chosenGroups = 1
-
-/** Takes the current group count as the user's choice. */
-export function adoptGroups(): void {
-  chosenGroups = useClassicStore.getState().groupCount
-}
-
-/** A split, a fix or a target's row: under a level that has groups, each is a choice of them. */
-export function chooseSetup(changes: Partial<ClassicConfig>): void {
-  changeClassic(changes)
-  if (hasGroups(useClassicStore.getState().level)) adoptGroups()
-}
-
-export function setupAtLevel(level: Level): ClassicConfig {
-  const { config, result } = calculatedClassic.getState()
-  const alreadyThere = level === config.level && result.valid
-  return alreadyThere ? config : withLevel({ ...config, groupCount: chosenGroups }, level)
-}
-
-export function pickLevel(level: Level): void {
-  changeClassic(setupAtLevel(level))
+  const config = useClassicStore.getState()
+  const { level = config.level } = changes
+  const chosenSplit = level !== config.level && splitOnLeaving(config)
+  change(useClassicStore, chosenSplit ? { ...changes, chosenSplit } : changes)
 }
 
 export function stepDrives(by: number): void {

@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '@/lib/storage/deviceStorage'
 import { baselineSchema, classicSchema, nasSchema, prefsSchema } from '@/lib/storage/schemas'
 import { storedRecord } from '@/lib/storage/storedRecord'
 import { useBaselineStore } from './baselineStore'
-import { adoptGroups, useClassicStore } from './classicStore'
+import { useClassicStore } from './classicStore'
 import { useNasStore } from './nasStore'
 import { recoverLanguage, usePrefsStore } from './prefsStore'
 
@@ -16,7 +16,6 @@ export async function connectRecords(storage: KeyValueStorage): Promise<() => vo
     storedRecord(storage, 'v1/baseline', baselineSchema.nullable(), useBaselineStore),
   ]
   await Promise.all(records.map((record) => record.restore()))
-  adoptGroups()
 
   // Any change also retries the records whose last write failed.
   const saveAll = (): void => records.forEach((record) => record.save())
@@ -38,6 +37,5 @@ export function useStoredRecords(storage: KeyValueStorage): boolean {
 /** Classic and NAS as on a first launch. The language and the baseline stay. */
 export function resetInputs(): void {
   useClassicStore.setState(useClassicStore.getInitialState(), true)
-  adoptGroups()
   useNasStore.setState(useNasStore.getInitialState(), true)
 }

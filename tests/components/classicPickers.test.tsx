@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import ClassicPicker from '@/components/classic/ClassicPicker'
-import { adoptGroups, useClassicStore } from '@/stores/classicStore'
+import { useClassicStore } from '@/stores/classicStore'
 import { classic } from '../support/configs'
 import { byId, isChosen, isShown, settle, show, spokenAs, tap, textOf } from '../support/screen'
 
@@ -10,7 +10,6 @@ const idsOf = (pattern) => screen.queryAllByTestId(pattern).map(({ props }) => p
 
 function open(name, config, options) {
   act(() => useClassicStore.setState(config, true))
-  adoptGroups()
   return show(<ClassicPicker name={name} onClose={onClose} />, options)
 }
 

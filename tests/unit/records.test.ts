@@ -3,6 +3,7 @@ import { changeClassic, calculatedClassic, useClassicStore } from '@/stores/clas
 import { changeNas, useNasStore } from '@/stores/nasStore'
 import { changePrefs, usePrefsStore } from '@/stores/prefsStore'
 import { connectRecords } from '@/stores/records'
+import LATER_CLASSIC from '../fixtures/records-v1-classic.json'
 import RECORDS from '../fixtures/records-v1.json'
 import { nas, times } from '../support/configs'
 import { memoryStorage } from '../support/memoryStorage'
@@ -30,6 +31,14 @@ test('the records of format 1 open whole', async () => {
   await launch(memoryStorage(RECORDS))
   expect(states()).toEqual(RECORDS)
 })
+
+test.each(Object.entries(LATER_CLASSIC))(
+  'the Classic record of %s opens whole',
+  async (_release, classic) => {
+    await launch(memoryStorage({ classic }))
+    expect(useClassicStore.getState()).toEqual(classic)
+  },
+)
 
 test('a record from 1.0.0 has no spares, and a count is stored once it is chosen', async () => {
   const storage = await launch(memoryStorage(RECORDS))

@@ -2,7 +2,7 @@ import { use, useEffect, type ReactNode } from 'react'
 import { hasGroups, type ClassicConfig, type ClassicError } from '@/engine'
 import { classicReason, splitName } from '@/lib/i18n/phrases'
 import { useWords, type Words } from '@/lib/i18n/words'
-import { chooseSetup } from '@/stores/classicStore'
+import { changeClassic } from '@/stores/classicStore'
 import Button from '../ui/Button'
 import Notice from '../ui/Notice'
 import { PaneScrollContext } from '../ui/panes/paneScroll'
@@ -34,7 +34,7 @@ export default function ClassicErrorNotice({ config, error }: Props): ReactNode 
     >
       <Button
         label={describeFix(words, config, error.fix)}
-        onPress={() => chooseSetup(error.fix)}
+        onPress={() => changeClassic(error.fix)}
         testID="classic-fix"
       />
     </Notice>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { WIDEST_ADVISED_RAIDZ } from '@/engine'
+import { WIDEST_ADVISED_GROUP } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import Notice from '../ui/Notice'
 
@@ -13,7 +13,7 @@ export default function WideRaidzNotice({ width }: Props): ReactNode {
     <Notice
       tone="caution"
       title={t('wideRaidz.title')}
-      body={t('wideRaidz.body', { count: width, most: WIDEST_ADVISED_RAIDZ })}
+      body={t('wideRaidz.body', { count: width, most: WIDEST_ADVISED_GROUP })}
       landmark="WIDE_RAIDZ"
       testID="wide-raidz"
     />

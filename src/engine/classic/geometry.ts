@@ -1,4 +1,4 @@
-import { clamp, countsIn, DRIVE_RANGE } from '../limits'
+import { clamp, countsIn, DRIVE_RANGE, WIDEST_ADVISED_GROUP } from '../limits'
 import type { ClassicConfig, Geometry, Level, Range } from '../types'
 import { LEVEL_RULES } from './levels'
 
@@ -21,6 +21,13 @@ export function groupCountRange(level: Level): Range {
 
 export function validGroupCounts(level: Level, driveCount: number): number[] {
   return countsIn(groupCountRange(level)).filter((groups) => arrange(level, driveCount, groups))
+}
+
+/** The fewest groups that are no wider than advised, if the drives split that way. */
+export function fewestNarrowGroups(level: Level, driveCount: number): number | undefined {
+  return validGroupCounts(level, driveCount).find(
+    (groups) => driveCount / groups <= WIDEST_ADVISED_GROUP,
+  )
 }
 
 export function canRun(level: Level, driveCount: number): boolean {

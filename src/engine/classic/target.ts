@@ -1,7 +1,7 @@
-import { countsIn, DRIVE_RANGE } from '../limits'
+import { countsIn, DRIVE_RANGE, WIDEST_ADVISED_GROUP } from '../limits'
 import type { ClassicConfig, Geometry, Level, Target } from '../types'
 import { BYTES_PER_GB, toGB, toRoundedTiB, toTB } from '../units'
-import { modelOpenZfsPool, WIDEST_ADVISED_RAIDZ } from '../zfs'
+import { modelOpenZfsPool } from '../zfs'
 import { dataDrivesOf, geometryOf, validGroupCounts } from './geometry'
 import { LEVEL_RULES } from './levels'
 
@@ -43,7 +43,7 @@ export function largestTarget(config: ClassicConfig, unit: Target['unit'], sizeT
 
 /** Fewest drives first, then fewest groups. */
 function advisedSplits(config: ClassicConfig): Split[] {
-  const widest = LEVEL_RULES[config.level].raidz ? WIDEST_ADVISED_RAIDZ : DRIVE_RANGE.max
+  const widest = LEVEL_RULES[config.level].raidz ? WIDEST_ADVISED_GROUP : DRIVE_RANGE.max
   return countsIn(DRIVE_RANGE).flatMap((driveCount) =>
     validGroupCounts(config.level, driveCount).flatMap((groupCount) => {
       const geometry = geometryOf({ ...config, driveCount, groupCount })

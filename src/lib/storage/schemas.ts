@@ -17,6 +17,7 @@ import {
   type NasWarning,
   type Range,
   type Segment,
+  type Split,
 } from '@/engine'
 import { LANGUAGE_CHOICES } from '../i18n/languages'
 import { TABS } from '../layout/routes'
@@ -31,12 +32,17 @@ const amount = z.number().nonnegative().finite()
 export const prefsSchema = z.object({ tab: z.enum(TABS), language: z.enum(LANGUAGE_CHOICES) })
 export type Prefs = z.infer<typeof prefsSchema>
 
-export const classicSchema: z.ZodType<ClassicConfig> = z.object({
-  level: z.enum(LEVELS),
+const split = {
   driveCount: within(DRIVE_RANGE).int(),
-  driveSizeTB: sizeTB,
   groupCount: within(DRIVE_RANGE).int(),
+} satisfies Fields<Split>
+
+export const classicSchema: z.ZodType<ClassicConfig> = z.object({
+  ...split,
+  level: z.enum(LEVELS),
+  driveSizeTB: sizeTB,
   spareCount: within(SPARE_RANGE).int().optional(),
+  chosenSplit: z.object(split).optional(),
 } satisfies Fields<ClassicConfig>)
 
 export const nasSchema: z.ZodType<NasConfig> = z.object({

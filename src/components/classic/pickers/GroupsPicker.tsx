@@ -3,7 +3,7 @@ import { LEVEL_RULES, validGroupCounts } from '@/engine'
 import { splitName } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
-import { chooseSetup } from '@/stores/classicStore'
+import { changeClassic } from '@/stores/classicStore'
 import AppText from '../../ui/AppText'
 import Select from '../../ui/sheet/Select'
 import { describeSetup } from './describeSetup'
@@ -31,7 +31,7 @@ export default function GroupsPicker({ config, onClose }: PickerProps): ReactNod
       }
       options={options}
       chosen={config.groupCount}
-      onPick={(groupCount) => chooseSetup({ groupCount })}
+      onPick={(groupCount) => changeClassic({ groupCount })}
       onClose={onClose}
     />
   )

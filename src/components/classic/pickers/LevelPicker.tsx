@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
-import { LEVELS } from '@/engine'
+import { LEVELS, setupAtLevel } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
-import { pickLevel, setupAtLevel } from '@/stores/classicStore'
+import { changeClassic } from '@/stores/classicStore'
 import Select from '../../ui/sheet/Select'
 import { describeSetup } from './describeSetup'
 import type { PickerProps } from './props'
@@ -12,7 +12,7 @@ export default function LevelPicker({ config, onClose }: PickerProps): ReactNode
   const words = useWords()
   const { t, driveSize } = words
   const options = LEVELS.map((level) => {
-    const setup = setupAtLevel(level)
+    const setup = setupAtLevel(config, level)
     const groups = setup.groupCount > 1 ? [t('picker.groups', { count: setup.groupCount })] : []
     return { value: level, name: TOPIC_NAMES[level], ...describeSetup(words, setup, ...groups) }
   })
@@ -26,7 +26,7 @@ export default function LevelPicker({ config, onClose }: PickerProps): ReactNode
       })}
       options={options}
       chosen={config.level}
-      onPick={pickLevel}
+      onPick={(level) => changeClassic(setupAtLevel(config, level))}
       onClose={onClose}
     />
   )

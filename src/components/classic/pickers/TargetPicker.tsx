@@ -15,7 +15,7 @@ import { amountProblem } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { readTarget } from '@/lib/input/readAmount'
 import { TOPIC_NAMES } from '@/lib/topics/names'
-import { chooseSetup } from '@/stores/classicStore'
+import { changeClassic } from '@/stores/classicStore'
 import AppText from '../../ui/AppText'
 import AmountField, { type Entry } from '../../ui/fields/AmountField'
 import Select from '../../ui/sheet/Select'
@@ -77,7 +77,7 @@ export default function TargetPicker({ config, onClose }: PickerProps): ReactNod
           testID="target-amount"
         />
       )}
-      onPick={chooseSetup}
+      onPick={changeClassic}
       onClose={onClose}
     />
   )
