@@ -61,6 +61,20 @@ test('the count picker shows the usable space under each count', async () => {
   expect(setup().driveCount).toBe(6)
 })
 
+test('a count from the grid keeps the groups where they fit, and else regroups', async () => {
+  await open('drives', classic('RAID60', 24, 10, 3))
+  expect([8, 10, 11, 12, 14, 16].map((count) => textOf(`option-${count}`))).toEqual([
+    '8|40',
+    '10|60',
+    '11|—',
+    '12|60',
+    '14|100',
+    '16|120',
+  ])
+  await tap('option-16')
+  expect(setup()).toEqual(classic('RAID60', 16, 10, 2))
+})
+
 test('the spares picker offers none to four', async () => {
   await open('spares', classic('RAID5', 7))
   expect([textOf('options'), isChosen('option-0')]).toEqual(['None|1|2|3|4', true])

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { calculateClassic, countsIn, DRIVE_RANGE } from '@/engine'
+import { calculateClassic, countsIn, DRIVE_RANGE, withLevel, type ClassicConfig } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
 import { changeClassic } from '@/stores/classicStore'
@@ -8,8 +8,10 @@ import type { PickerProps } from './props'
 
 export default function DrivesPicker({ config, onClose }: PickerProps): ReactNode {
   const { t, number, tb, driveSize } = useWords()
+  const setupOn = (driveCount: number): ClassicConfig =>
+    withLevel({ ...config, driveCount }, config.level)
   const options = countsIn(DRIVE_RANGE).map((driveCount) => {
-    const { valid, usableTB } = calculateClassic({ ...config, driveCount })
+    const { valid, usableTB } = calculateClassic(setupOn(driveCount))
     return {
       value: driveCount,
       name: String(driveCount),
@@ -28,7 +30,7 @@ export default function DrivesPicker({ config, onClose }: PickerProps): ReactNod
       options={options}
       chosen={config.driveCount}
       columns={6}
-      onPick={(driveCount) => changeClassic({ driveCount })}
+      onPick={(driveCount) => changeClassic(setupOn(driveCount))}
       onClose={onClose}
     />
   )
