@@ -17,19 +17,22 @@ describe('speed and rebuild', () => {
   test('stand under their ratings, labelled as theory', async () => {
     await showSpeed(classic('RAID60', 24, 18, 3))
     expect(textOf('ratings')).toBe(
-      'Speed 2/5|Random reads|24×|Random writes|4×|Streaming|18×|Availability 4/5|Rebuild takes|25 h|It reads up to|126 TB|' +
-        'In theory: against one drive, and rebuilding at 200 MB/s.',
+      'Speed 2/5|Random reads|24×|Random writes|4×|Sequential writes|18×|' +
+        'Availability 4/5|Rebuild, idle|25 h|Rebuild, busy|6.9 days|Rebuild reads up to|126 TB|' +
+        'Theoretical: 1× is one drive. Times are for hard drives; SSDs are faster. Ratings are for the level in general.',
     )
   })
 
   test.each([
-    [classic('RAID10', 6, 0.6), '6× 3× 3× 50 min'],
-    [classic('RAID6', 4, 8), '4× 0.67× 2× 11 h'],
-    [classic('Z1', 10, 1.2, 2), '2× 2× 8× 1.7 h'],
+    [classic('RAID10', 6, 0.6), '6× 3× 3× 50 min 5.6 h'],
+    [classic('RAID6', 4, 12), '4× 0.7× 2× 17 h 4.6 days'],
+    [classic('Z1', 10, 1.2, 2), '2× 2× 8× 1.7 h 11 h'],
+    [classic('RAID5', 7, 5.1), '7× 1.8× 6× 7.1 h 47 h'],
+    [classic('RAID5', 5, 5.15), '5× 1.3× 4× 7.2 h 2 days'],
   ])('of %j are %s', async (config, figures) => {
     await showSpeed(config)
     expect(
-      ['reads', 'writes', 'streaming', 'rebuild']
+      ['reads', 'writes', 'streaming', 'rebuild', 'rebuild-busy']
         .map((name) => textOf(`classic-${name}`))
         .join(' '),
     ).toBe(figures)
@@ -38,7 +41,7 @@ describe('speed and rebuild', () => {
   test('RAID 0 has no rebuild', async () => {
     await showSpeed(classic('RAID0', 3))
     expect(textOf('ratings')).toMatch(
-      /Availability 1\/5\|Cannot be rebuilt\|In theory, against one drive\.$/,
+      /Availability 1\/5\|Cannot be rebuilt\|Theoretical: 1× is one drive\. Ratings/,
     )
   })
 })

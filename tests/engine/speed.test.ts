@@ -20,10 +20,10 @@ test.each([
 })
 
 test.each([
-  [classic('RAID10', 6, 0.6), { seconds: 3000, readTB: 0.6 }],
-  [classic('RAID1', 3), { seconds: 40000, readTB: 8 }],
-  [classic('RAID5', 4), { seconds: 40000, readTB: 24 }],
-  [classic('RAID60', 24, 18, 3), { seconds: 90000, readTB: 126 }],
+  [classic('RAID10', 6, 0.6), { idleSeconds: 3000, busySeconds: 20000, readTB: 0.6 }],
+  [classic('RAID1', 3, 6), { idleSeconds: 30000, busySeconds: 200000, readTB: 6 }],
+  [classic('RAID5', 4, 12), { idleSeconds: 60000, busySeconds: 400000, readTB: 36 }],
+  [classic('RAID60', 24, 18, 3), { idleSeconds: 90000, busySeconds: 600000, readTB: 126 }],
   [classic('RAID0', 4), null],
   [classic('JBOD', 4), null],
 ])('a rebuild of %j', (config, expected) => {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react'
-import { REBUILD_MB_PER_SECOND, rebuildOf, speedOf } from '@/engine'
+import { rebuildOf, speedOf } from '@/engine'
 import type { ClassicConfig, Geometry } from '@/engine'
-import { withUnit } from '@/lib/i18n/numbers'
 import { useWords } from '@/lib/i18n/words'
 import RatingsCard from '../result/RatingsCard'
 import AppText from '../ui/AppText'
@@ -14,9 +13,8 @@ interface Props {
 
 export default function SpeedCard({ config, geometry }: Props): ReactNode {
   const { t, tb, times, duration } = useWords()
-  const { reads, writes, streaming } = speedOf(config.level, geometry)
+  const { reads, writes, sequential } = speedOf(config.level, geometry)
   const rebuild = rebuildOf(config, geometry)
-  const assumed = withUnit(String(REBUILD_MB_PER_SECOND), t('unit.mbPerSecond'))
 
   return (
     <RatingsCard
@@ -26,8 +24,8 @@ export default function SpeedCard({ config, geometry }: Props): ReactNode {
           <SpeedRow label={t('speed.reads')} figure={times(reads)} testID="classic-reads" />
           <SpeedRow label={t('speed.writes')} figure={times(writes)} testID="classic-writes" />
           <SpeedRow
-            label={t('speed.streaming')}
-            figure={times(streaming)}
+            label={t('speed.sequential')}
+            figure={times(sequential)}
             testID="classic-streaming"
           />
         </>
@@ -36,9 +34,14 @@ export default function SpeedCard({ config, geometry }: Props): ReactNode {
         rebuild ? (
           <>
             <SpeedRow
-              label={t('speed.rebuildTakes')}
-              figure={duration(rebuild.seconds)}
+              label={t('speed.rebuildIdle')}
+              figure={duration(rebuild.idleSeconds)}
               testID="classic-rebuild"
+            />
+            <SpeedRow
+              label={t('speed.rebuildBusy')}
+              figure={duration(rebuild.busySeconds)}
+              testID="classic-rebuild-busy"
             />
             <SpeedRow
               label={t('speed.rebuildReads')}
@@ -50,7 +53,7 @@ export default function SpeedCard({ config, geometry }: Props): ReactNode {
           <AppText kind="caption">{t('speed.noRebuild')}</AppText>
         )
       }
-      note={rebuild ? t('speed.theoryWithRebuild', { speed: assumed }) : t('speed.theory')}
+      note={rebuild ? t('speed.theoryWithRebuild') : t('speed.theory')}
     />
   )
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { canRebuild } from '@/engine'
+import { canRebuild, REBUILD_MB_PER_SECOND } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { isLevel, methodOf, sheetOf } from '@/lib/topics/infoSheets'
 import type { Topic } from '@/lib/topics/names'
@@ -31,7 +31,9 @@ export default function InfoSheet({ topic }: Props): ReactNode {
         <RatingsCard
           level={topic}
           note={
-            canRebuild(topic) ? `${t('rating.weighs')} ${t('rating.load')}` : t('rating.weighs')
+            canRebuild(topic)
+              ? `${t('rating.weighs')} ${t('rating.rebuildSpeeds', REBUILD_MB_PER_SECOND)}`
+              : t('rating.weighs')
           }
         />
       )}

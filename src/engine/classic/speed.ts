@@ -3,17 +3,19 @@ import { toGB, toTB } from '../units'
 import { dataDrivesOf } from './geometry'
 import { canRebuild, LEVEL_RULES } from './levels'
 
-export const REBUILD_MB_PER_SECOND = 200
+/** Of a hard drive: with no other load, and in an array that is in use. */
+export const REBUILD_MB_PER_SECOND = { idle: 200, busy: 30 }
 
 /** Textbook multiples of one drive, with no cache. */
 export interface Speed {
   reads: number
   writes: number
-  streaming: number
+  sequential: number
 }
 
 export interface Rebuild {
-  seconds: number
+  idleSeconds: number
+  busySeconds: number
   readTB: number
 }
 
@@ -21,18 +23,18 @@ export function speedOf(level: Level, geometry: Geometry): Speed {
   const { groups, width, tolerance } = geometry
   const { raidz, redundancy } = LEVEL_RULES[level]
   const drives = groups * width
-  const streaming = dataDrivesOf(geometry)
-  if (level === 'JBOD') return { reads: 1, writes: 1, streaming: 1 }
+  const sequential = dataDrivesOf(geometry)
+  if (level === 'JBOD') return { reads: 1, writes: 1, sequential: 1 }
   // RAID-Z spreads each block over its whole group, which so seeks as one drive.
-  if (raidz) return { reads: groups, writes: groups, streaming }
+  if (raidz) return { reads: groups, writes: groups, sequential }
 
   // A small write goes to every copy, or reads and rewrites its block and each parity block.
   const operations =
     redundancy === 'mirror' || tolerance === 0 ? tolerance + 1 : 2 * (tolerance + 1)
-  return { reads: drives, writes: drives / operations, streaming }
+  return { reads: drives, writes: drives / operations, sequential }
 }
 
-/** Of one full drive, with no other load. */
+/** Of one full drive. */
 export function rebuildOf(
   { level, driveSizeTB }: ClassicConfig,
   { width }: Geometry,
@@ -40,5 +42,9 @@ export function rebuildOf(
   if (!canRebuild(level)) return null
   const driveGB = toGB(driveSizeTB)
   const drivesRead = LEVEL_RULES[level].redundancy === 'mirror' ? 1 : width - 1
-  return { seconds: (driveGB * 1000) / REBUILD_MB_PER_SECOND, readTB: toTB(drivesRead * driveGB) }
+  return {
+    idleSeconds: (driveGB * 1000) / REBUILD_MB_PER_SECOND.idle,
+    busySeconds: (driveGB * 1000) / REBUILD_MB_PER_SECOND.busy,
+    readTB: toTB(drivesRead * driveGB),
+  }
 }

@@ -18,6 +18,8 @@ export interface NumberFormats {
 /** What is neither certain nor impossible never rounds to 100% or 0%. */
 const UNCERTAIN = { min: 0.001, max: 0.999 }
 
+const HOURS_SHOWN_AS_DAYS = 48
+
 type Format = (value: number) => string
 
 /** Hermes on iOS rounds a tie to even. Twelve digits keep a tie that binary cannot hold exactly. */
@@ -44,6 +46,7 @@ export function numberFormats(locale: string, units: Catalogue['unit']): NumberF
     `${value > 0 ? '+' : value < 0 ? '−' : '±'}${number(Math.abs(value))}`
 
   const tb = (sizeTB: number): string => withUnit(number(sizeTB), units.tb)
+  const roughly = (value: number): string => number(roundTieUp(value, value < 10 ? 1 : 0))
 
   return {
     decimalMark: number(1.5).charAt(1),
@@ -54,11 +57,13 @@ export function numberFormats(locale: string, units: Catalogue['unit']): NumberF
     signedTB: (sizeTB) => withUnit(signed(sizeTB), units.tb),
     tib: (sizeTiB) => withUnit(twoDecimals(sizeTiB), units.tib),
     percent: (share) => percent(share > 0 && share < 1 ? clamp(share, UNCERTAIN) : share),
-    times: (multiple) => `${number(roundTieUp(multiple, 2))}×`,
+    times: (multiple) => `${number(roundTieUp(multiple, 1))}×`,
     duration: (seconds) => {
       const [minutes, hours] = [roundTieUp(seconds / 60, 0), seconds / 3600]
       if (minutes < 60) return withUnit(number(minutes), units.minute)
-      return withUnit(number(roundTieUp(hours, hours < 10 ? 1 : 0)), units.hour)
+      return roundTieUp(hours, 0) < HOURS_SHOWN_AS_DAYS
+        ? withUnit(roughly(hours), units.hour)
+        : withUnit(roughly(hours / 24), units.days)
     },
   }
 }
