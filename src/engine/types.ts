@@ -65,8 +65,10 @@ export interface Segment {
   sizeTB: number
 }
 
-export interface RebuildRiskWarning {
-  code: 'REBUILD_RISK'
+export interface RebuildWarning {
+  /** Single parity on large drives, or on so many smaller ones that a rebuild reads as much. */
+  code: 'REBUILD_RISK' | 'LARGE_REBUILD'
+  readTB: number
   saferLevel: Level
   /** The fewest drives, from the current count up, that the safer level can use. */
   saferDriveCount: number
@@ -103,7 +105,7 @@ export interface NasError {
   fix: NasConfig
 }
 
-export type ClassicWarning = RebuildRiskWarning | WideRaidzWarning
+export type ClassicWarning = RebuildWarning | (WideRaidzWarning & { fixAction?: ClassicConfig })
 export type NasWarning = SnapraidParityWarning | WideRaidzWarning
 export type Warning = ClassicWarning | NasWarning
 

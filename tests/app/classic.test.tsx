@@ -34,6 +34,15 @@ test('the cards come in order, and an invalid setup leaves the result and its er
   expect(cards()).toEqual(['classic-usable', 'classic-error'])
 })
 
+test('a large rebuild has a badge, and a wide group regroups in one tap', async () => {
+  await launchWith('RAID5', 24, 7.68)
+  expect(textOf('classic-caution')).toBe('Large rebuild')
+  await tap('classic-safer classic-level option-Z2 classic-groups option-1')
+  expect(textOf('classic-regroup')).toBe('Regroup as 2 × 12 · 153.6 TB')
+  await tap('classic-regroup')
+  expect([textOf('classic-groups'), isShown('classic-caution')]).toEqual(['2 × 12', false])
+})
+
 test('the tiles stay alive through an invalid count and a regrouping', async () => {
   await launchWith('RAID10', 24)
   const tile = byId('drive-9')

@@ -89,6 +89,10 @@ test.each([
     'in the same group loses data.|Switch to safer level · RAID 60, 160 TB',
   ],
   [classic('Z1', 24, 8, 8), '|Switch to safer level · RAID-Z2 regrouped as 6 × 4, 96 TB'],
+  [
+    classic('RAID5', 18, 6),
+    'Large rebuild: it reads up to 102 TB|Until a failed drive is rebuilt, another failure or a read error loses data.|Switch to safer level · RAID 6, 96 TB',
+  ],
   [classic('RAID50', 9, 8, 3), '|RAID 60 is safer and would work with 10 drives.'],
 ])('the rebuild caution of %j', async (config, ending) => {
   await show(

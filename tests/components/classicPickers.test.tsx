@@ -24,7 +24,7 @@ test('the level picker compares the levels on the current drives', async () => {
     'RAID 0\ntolerates no failure|48 TB\nrandom writes 6×',
     'RAID 6\ntolerates 2 failures|32 TB\nrandom writes 1×',
     'RAID 10\ntolerates 1 to 3 failures|24 TB\nrandom writes 3×',
-    'RAID 50\ntolerates 1 to 2 failures · 2 groups|32 TB\nrandom writes 1.5×',
+    'RAID 50\ntolerates 1 to 2 failures · 2 groups\nRebuild risk|32 TB\nrandom writes 1.5×',
     'RAID 60\nRAID 60 needs at least 8 drives|—',
     'RAID-Z2\n28.94 TiB in zfs list\ntolerates 2 failures|32 TB\nrandom writes 1×',
   ])
@@ -40,6 +40,13 @@ test('the groups picker offers the valid splits', async () => {
   expect([textOf('sheet').split('|')[0], isChosen('option-3')]).toEqual(['Groups (vdevs)', true])
   await tap('option-4')
   expect(setup()).toEqual(classic('Z2', 24, 10, 4))
+})
+
+test('the groups picker shows the cautions of each split', async () => {
+  await open('groups', classic('Z1', 24, 4, 3))
+  expect(
+    [1, 3, 4].map((groups) => textOf(`option-${groups}`).match(/failures?(.*)\|/s)[1]),
+  ).toEqual(['\nLarge rebuild · Very wide group', '\nLarge rebuild', ''])
 })
 
 test('the groups picker says when there is no split', async () => {

@@ -132,7 +132,38 @@ test('cautions start at 8 TB, and above 12 drives in a RAID-Z group', () => {
   expect(codes('Z1', 13)).toEqual(['REBUILD_RISK', 'WIDE_RAIDZ'])
 })
 
-test('picking a level keeps the drives and takes the nearest grouping', () => {
+test.each([
+  [classic('RAID5', 18, 6), 102, classic('RAID6', 18, 6)],
+  [classic('RAID5', 24, 7.68), 176.64, classic('RAID6', 24, 7.68)],
+  [classic('RAID5', 5, 6), 24, classic('RAID6', 5, 6)],
+  [classic('RAID50', 14, 4, 2), 24, classic('RAID60', 14, 4, 2)],
+  [classic('Z1', 9, 3), 24, classic('Z2', 9, 3)],
+])('%j has a large rebuild of %d TB', (config, readTB, fixAction) => {
+  expect(calculateClassic(config).warnings).toMatchObject([
+    { code: 'LARGE_REBUILD', readTB, fixAction },
+  ])
+})
+
+test.each([
+  classic('RAID5', 5, 5.999),
+  classic('RAID50', 12, 4, 2),
+  classic('RAID6', 24, 6),
+  classic('RAID10', 24, 30),
+])('%j has no large rebuild', (config) => {
+  expect(calculateClassic(config).warnings).toEqual([])
+})
+
+test.each([
+  [24, classic('Z2', 24, 8, 2)],
+  [15, classic('Z2', 15, 8, 3)],
+  [13, undefined],
+])('a wide RAID-Z2 of %i regroups as %j', (drives, fixAction) => {
+  expect(calculateClassic(classic('Z2', drives)).warnings).toEqual([
+    { code: 'WIDE_RAIDZ', width: drives, fixAction },
+  ])
+})
+
+test('a change of level keeps the drives and takes the nearest grouping', () => {
   expect(withLevel(classic('RAID5', 9), 'RAID50')).toEqual(classic('RAID50', 9, 8, 3))
   expect(withLevel(classic('Z1', 24, 8, 8), 'Z3')).toEqual(classic('Z3', 24, 8, 4))
   expect(withLevel(classic('RAID5', 4), 'RAID60')).toEqual(classic('RAID60', 4, 8, 2))

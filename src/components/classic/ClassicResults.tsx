@@ -7,6 +7,7 @@ import WideRaidzNotice from '../result/WideRaidzNotice'
 import Stowable from '../ui/Stowable'
 import ClassicErrorNotice from './ClassicErrorNotice'
 import RebuildNotice from './RebuildNotice'
+import RegroupButton from './RegroupButton'
 import SpeedCard from './SpeedCard'
 import DriveStrip from './strip/DriveStrip'
 
@@ -31,10 +32,12 @@ export default function ClassicResults(): ReactNode {
         <SpeedCard config={drawn.config} geometry={drawn.geometry} />
       </Stowable>
       {result.warnings.map((warning) =>
-        warning.code === 'REBUILD_RISK' ? (
-          <RebuildNotice key={warning.code} risk={warning} groupCount={drawn.geometry.groups} />
+        warning.code === 'WIDE_RAIDZ' ? (
+          <WideRaidzNotice key="width" width={warning.width}>
+            {warning.fixAction && <RegroupButton setup={warning.fixAction} />}
+          </WideRaidzNotice>
         ) : (
-          <WideRaidzNotice key={warning.code} width={warning.width} />
+          <RebuildNotice key="rebuild" risk={warning} groupCount={drawn.geometry.groups} />
         ),
       )}
     </>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { calculateClassic, type RebuildRiskWarning } from '@/engine'
+import { calculateClassic, type RebuildWarning } from '@/engine'
 import { splitName } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
@@ -9,22 +9,27 @@ import Button from '../ui/Button'
 import Notice from '../ui/Notice'
 
 interface Props {
-  risk: RebuildRiskWarning
+  risk: RebuildWarning
   /** The current count, so that the button can say when it changes it. */
   groupCount: number
 }
 
 export default function RebuildNotice({ risk, groupCount }: Props): ReactNode {
   const { t, tb } = useWords()
-  const { saferLevel, saferDriveCount, fixAction: safer } = risk
+  const { code, readTB, saferLevel, saferDriveCount, fixAction: safer } = risk
   const level = TOPIC_NAMES[saferLevel]
+  const danger = t(groupCount > 1 ? 'rebuild.bodyInGroup' : 'rebuild.body')
 
   return (
     <Notice
       tone="caution"
-      title={t('caution.REBUILD_RISK')}
-      body={t(groupCount > 1 ? 'rebuild.bodyInGroup' : 'rebuild.body')}
-      landmark={risk.code}
+      title={
+        code === 'LARGE_REBUILD'
+          ? t('rebuild.large', { size: tb(readTB) })
+          : t('caution.REBUILD_RISK')
+      }
+      body={danger}
+      landmark={code}
       testID="rebuild-risk"
     >
       {safer ? (

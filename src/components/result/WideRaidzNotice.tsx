@@ -5,9 +5,10 @@ import Notice from '../ui/Notice'
 
 interface Props {
   width: number
+  children?: ReactNode
 }
 
-export default function WideRaidzNotice({ width }: Props): ReactNode {
+export default function WideRaidzNotice({ width, children }: Props): ReactNode {
   const { t } = useWords()
   return (
     <Notice
@@ -16,6 +17,8 @@ export default function WideRaidzNotice({ width }: Props): ReactNode {
       body={t('wideRaidz.body', { count: width, most: WIDEST_ADVISED_GROUP })}
       landmark="WIDE_RAIDZ"
       testID="wide-raidz"
-    />
+    >
+      {children}
+    </Notice>
   )
 }

@@ -1,11 +1,10 @@
 import { describeCapacity, invalidResult } from '../result'
 import type { ClassicConfig, ClassicResult, Geometry, Segment } from '../types'
 import { toGB, toTB } from '../units'
-import { adviseOnRaidzWidth } from '../zfs'
+import { cautionsOf } from './cautions'
 import { explainInvalid } from './errors'
 import { dataDrivesOf, geometryOf } from './geometry'
 import { LEVEL_RULES, sparesOf } from './levels'
-import { adviseOnRebuild } from './rebuildRisk'
 
 export function calculateClassic(config: ClassicConfig): ClassicResult {
   const geometry = geometryOf(config)
@@ -24,7 +23,7 @@ export function calculateClassic(config: ClassicConfig): ClassicResult {
     failuresMax: groups * tolerance,
     unusedTB: toTB(spareGB),
     segments: assignRoles(config, geometry),
-    warnings: [...adviseOnRebuild(config), ...(raidz ? adviseOnRaidzWidth(width) : [])],
+    warnings: cautionsOf(config, geometry),
     valid: true,
     error: null,
   }

@@ -35,16 +35,17 @@ export function speedOf(level: Level, geometry: Geometry): Speed {
 }
 
 /** Of one full drive. */
-export function rebuildOf(
-  { level, driveSizeTB }: ClassicConfig,
-  { width }: Geometry,
-): Rebuild | null {
-  if (!canRebuild(level)) return null
-  const driveGB = toGB(driveSizeTB)
-  const drivesRead = LEVEL_RULES[level].redundancy === 'mirror' ? 1 : width - 1
+export function rebuildOf(config: ClassicConfig, geometry: Geometry): Rebuild | null {
+  if (!canRebuild(config.level)) return null
+  const driveMB = toGB(config.driveSizeTB) * 1000
   return {
-    idleSeconds: (driveGB * 1000) / REBUILD_MB_PER_SECOND.idle,
-    busySeconds: (driveGB * 1000) / REBUILD_MB_PER_SECOND.busy,
-    readTB: toTB(drivesRead * driveGB),
+    idleSeconds: driveMB / REBUILD_MB_PER_SECOND.idle,
+    busySeconds: driveMB / REBUILD_MB_PER_SECOND.busy,
+    readTB: rebuildReadTB(config, geometry),
   }
+}
+
+export function rebuildReadTB({ level, driveSizeTB }: ClassicConfig, { width }: Geometry): number {
+  const drivesRead = LEVEL_RULES[level].redundancy === 'mirror' ? 1 : width - 1
+  return toTB(drivesRead * toGB(driveSizeTB))
 }

@@ -105,3 +105,7 @@ export function realLimitNote({ t, tb }: Words, { code, drives, usableTB }: Real
 export function zfsListFigure({ t, tib }: Words, { openZfsTiB }: Result): string | undefined {
   return openZfsTiB === null ? undefined : t('picker.inZfsList', { size: tib(openZfsTiB) })
 }
+
+export function cautionNames({ t }: Words, { warnings }: Result): string | undefined {
+  return warnings.map(({ code }) => t(`caution.${code}`)).join(' · ') || undefined
+}

@@ -1,5 +1,5 @@
 import { calculateClassic, nearestValid, speedOf, type ClassicConfig } from '@/engine'
-import { classicReason, failuresTolerated, zfsListFigure } from '@/lib/i18n/phrases'
+import { cautionNames, classicReason, failuresTolerated, zfsListFigure } from '@/lib/i18n/phrases'
 import type { Words } from '@/lib/i18n/words'
 import type { Choice } from '../../ui/sheet/option'
 
@@ -16,6 +16,7 @@ export function describeSetup(
   return {
     lead: zfsListFigure(words, result),
     detail: [failuresTolerated(words, result), ...facts].join(' · '),
+    caution: cautionNames(words, result),
     figure: tb(result.usableTB),
     note: t('picker.writes', {
       times: times(speedOf(config.level, nearestValid(config).geometry).writes),
