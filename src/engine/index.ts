@@ -22,7 +22,14 @@ export {
   TOP_RATING,
 } from './classic/levels'
 export { REBUILD_MB_PER_SECOND, rebuildOf, speedOf } from './classic/speed'
-export { largestTarget, sizeToTarget } from './classic/target'
+export {
+  FREE_SHARE,
+  keepsGroupsNarrow,
+  largestTarget,
+  shownSpace,
+  sizeToTarget,
+  withHeadroom,
+} from './classic/target'
 export { workingOf, type Drives, type ZfsWorking } from './classic/working'
 
 export {

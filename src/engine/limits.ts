@@ -11,6 +11,8 @@ export const SERVER_SIZES_TB = [
 export const SIZE_LISTS = { common: PRESET_SIZES_TB, server: SERVER_SIZES_TB }
 export type SizeList = keyof typeof SIZE_LISTS
 
+export const LISTED_SIZES_TB = Object.values(SIZE_LISTS).flat()
+
 /** The list that holds a size, or the presets if neither does. */
 export function sizeListOf(sizeTB: number): SizeList {
   return SERVER_SIZES_TB.includes(sizeTB) ? 'server' : 'common'

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import ClassicPicker from '@/components/classic/ClassicPicker'
 import { useClassicStore } from '@/stores/classicStore'
+import { useTargetStore } from '@/stores/targetStore'
 import { classic } from '../support/configs'
 import { byId, isChosen, isShown, settle, show, spokenAs, tap, textOf } from '../support/screen'
 
@@ -148,6 +149,8 @@ describe('the size picker', () => {
 })
 
 describe('the target sheet', () => {
+  beforeEach(() => useTargetStore.setState(null, true))
+
   const type = (text) => fireEvent.changeText(byId('target-amount'), text)
   const rows = () =>
     idsOf(/^target-\d/)
@@ -156,41 +159,81 @@ describe('the target sheet', () => {
 
   test('lists the fewest drives of each size as the amount is typed, and a tap applies one', async () => {
     await open('target', { ...classic('RAID6', 4), spareCount: 1 })
-    expect(textOf('sheet')).toMatch(/^Size to a target\|RAID 6 · plus 1 spare\|/)
+    expect(textOf('sheet')).toMatch(/^Size to a target\|RAID 6\|/)
     expect(byId('target-amount')).toHaveDisplayValue('16')
     expect([rows(), isChosen('target-4x8')]).toEqual(['4x8 5x6 6x4 8x3 10x2 18x1', true])
 
     type('200')
     expect(rows()).toBe('9x30 10x26 11x24 12x20 14x18 15x16 17x14 19x12 22x10')
-    expect(textOf('target-9x30')).toBe('9 × 30 TB\n300 TB raw|210 TB\n190.99 TiB')
+    expect(textOf('target-9x30')).toBe(
+      '9 × 30 TB + 1 spare\n10 drives in all · 300 TB raw|210 TB\n190.99 TiB',
+    )
     await tap('target-12x20')
     expect(setup()).toEqual({ ...classic('RAID6', 12, 20), spareCount: 1 })
   })
 
-  test('in TiB, RAID-Z goes by what the pool will show', async () => {
+  test('RAID-Z goes by what the pool will show, in both units', async () => {
     await open('target', classic('Z2', 4))
     type('200')
-    await tap('unit-TiB')
-    expect(textOf('target-18x18')).toBe('18 × 18 TB\n2 groups of 9 · 324 TB raw|224.32 TiB\n252 TB')
-    await tap('target-18x18')
-    expect(setup()).toEqual(classic('Z2', 18, 18, 2))
+    expect(textOf('target-18x18')).toBe(
+      '18 × 18 TB\n2 groups of 9 · 324 TB raw|224.32 TiB\n246.639 TB',
+    )
+    await tap('unit-TB')
+    expect(rows()).toBe('9x30 10x28 11x24 12x22 16x18 18x16 20x14 22x12')
+    await tap('target-16x18')
+    expect(setup()).toEqual(classic('Z2', 16, 18, 2))
   })
 
-  test('keeps to the list of the current size, and marks a rebuild risk', async () => {
+  test('the amount, unit and headroom stay for the next level', async () => {
+    await open('target', classic('Z2', 4, 20))
+    type('150')
+    expect(rows()).toContain('11x20')
+    expect(byId('target-headroom')).not.toBeChecked()
+    await tap('target-headroom target-16x20')
+
+    await open('target', classic('RAID6', 16, 20))
+    expect(byId('target-amount')).toHaveDisplayValue('150')
+    expect(byId('target-headroom')).toBeChecked()
+    expect([isChosen('unit-TiB'), isShown('target-13x20')]).toEqual([true, true])
+  })
+
+  test('opens on the list of the current size, and marks both rebuild cautions', async () => {
     await open('target', classic('RAID5', 4, 3.84))
     type('30')
+    expect([isChosen('sizes-server'), rows()]).toEqual([
+      true,
+      '3x15.36 4x12.8 5x7.68 6x6.4 9x3.84 11x3.2',
+    ])
     expect(textOf('target-3x15.36')).toMatch(/\nRebuild risk\|/)
-    expect(textOf('target-5x7.68')).not.toMatch(/Rebuild risk/)
+    expect(textOf('target-5x7.68')).toMatch(/\nLarge rebuild\|/)
+    await tap('sizes-common')
+    expect(rows()).toBe('3x16 4x10 5x8 6x6 9x4 11x3')
+  })
+
+  test('a size that neither list holds is offered with both', async () => {
+    await open('target', classic('RAID6', 8, 5))
+    expect([isChosen('sizes-common'), isChosen('target-8x5')]).toEqual([true, true])
+    await tap('sizes-server')
+    expect(isChosen('target-8x5')).toBe(true)
   })
 
   test.each([
-    [classic('RAID6', 3), '16'],
-    [classic('Z1', 24, 30), '660'],
-    [classic('RAID0', 24, 100), '2.400'],
-  ])('is never empty on opening: %j', async (config, amount) => {
+    [classic('RAID6', 3), '16', 'TB'],
+    [classic('Z2', 8), '41,25', 'TiB'],
+    [classic('RAID0', 24, 100), '2.400', 'TB'],
+  ])('first opens on the current space: %j', async (config, amount, unit) => {
     await open('target', config, { device: 'de-DE' })
     expect(byId('target-amount')).toHaveDisplayValue(amount)
-    expect(rows()).not.toBe('')
+    expect([isChosen(`unit-${unit}`), rows() !== '']).toEqual([true, true])
+  })
+
+  test('out of reach, it names the widest group and what headroom adds', async () => {
+    await open('target', classic('RAID5', 4))
+    type('300')
+    await tap('target-headroom')
+    expect(textOf('target-out-of-reach')).toBe(
+      'That is out of reach. With 30 TB drives, and no group wider than 12, RAID 5 gives at most 330 TB in this app.\nTo keep 20% free, you need 375 TB.',
+    )
   })
 
   test.each([

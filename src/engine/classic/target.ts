@@ -1,13 +1,14 @@
 import { countsIn, DRIVE_RANGE, WIDEST_ADVISED_GROUP } from '../limits'
-import type { ClassicConfig, Geometry, Level, Target } from '../types'
+import type { ClassicConfig, Geometry, Level, Split, Target } from '../types'
 import { BYTES_PER_GB, toGB, toRoundedTiB, toTB } from '../units'
 import { modelOpenZfsPool } from '../zfs'
 import { dataDrivesOf, geometryOf, validGroupCounts } from './geometry'
 import { LEVEL_RULES } from './levels'
 
-interface Split {
-  driveCount: number
-  groupCount: number
+/** The share of an array that headroom keeps free. */
+export const FREE_SHARE = 0.2
+
+interface Candidate extends Split {
   geometry: Geometry
 }
 
@@ -36,14 +37,25 @@ export function sizeToTarget(
 /** The largest target that `sizeToTarget` can meet with drives of one size. */
 export function largestTarget(config: ClassicConfig, unit: Target['unit'], sizeTB: number): number {
   const spaces = advisedSplits(config).map(({ geometry }) =>
-    spaceOf(config.level, geometry, toGB(sizeTB), unit),
+    shownSpace(config.level, geometry, toGB(sizeTB), unit),
   )
   return Math.max(...spaces)
 }
 
+/** The target that leaves `FREE_SHARE` free once the amount is stored. */
+export function withHeadroom({ amount, unit }: Target): Target {
+  // Rounded, so that a space that meets it exactly is not short by a binary fraction.
+  return { amount: Number((amount / (1 - FREE_SHARE)).toFixed(8)), unit }
+}
+
+/** Whether a target is met only by groups of the advised width. RAID 50's never exceed it. */
+export function keepsGroupsNarrow(level: Level): boolean {
+  return LEVEL_RULES[level].raidz || level === 'RAID5'
+}
+
 /** Fewest drives first, then fewest groups. */
-function advisedSplits(config: ClassicConfig): Split[] {
-  const widest = LEVEL_RULES[config.level].raidz ? WIDEST_ADVISED_GROUP : DRIVE_RANGE.max
+function advisedSplits(config: ClassicConfig): Candidate[] {
+  const widest = keepsGroupsNarrow(config.level) ? WIDEST_ADVISED_GROUP : DRIVE_RANGE.max
   return countsIn(DRIVE_RANGE).flatMap((driveCount) =>
     validGroupCounts(config.level, driveCount).flatMap((groupCount) => {
       const geometry = geometryOf({ ...config, driveCount, groupCount })
@@ -55,7 +67,7 @@ function advisedSplits(config: ClassicConfig): Split[] {
 /** Of the splits with the fewest drives that meet the target, the one with the most space. */
 function leanestSplit(
   level: Level,
-  splits: Split[],
+  splits: Candidate[],
   driveGB: number,
   target: Target,
 ): Split | null {
@@ -63,17 +75,21 @@ function leanestSplit(
   let bestSpace = 0
   for (const split of splits) {
     if (best && split.driveCount > best.driveCount) break
-    const space = spaceOf(level, split.geometry, driveGB, target.unit)
+    const space = shownSpace(level, split.geometry, driveGB, target.unit)
     if (space >= target.amount && space > bestSpace) [best, bestSpace] = [split, space]
   }
   return best
 }
 
-function spaceOf(level: Level, geometry: Geometry, driveGB: number, unit: Target['unit']): number {
-  const usableGB = dataDrivesOf(geometry) * driveGB
-  if (unit === 'TB') return toTB(usableGB)
+/** The space that the system will show, which for RAID-Z is the OpenZFS figure. */
+export function shownSpace(
+  level: Level,
+  geometry: Geometry,
+  driveGB: number,
+  unit: Target['unit'],
+): number {
   const bytes = LEVEL_RULES[level].raidz
     ? modelOpenZfsPool(geometry, driveGB * BYTES_PER_GB).reportedBytes
-    : usableGB * BYTES_PER_GB
-  return toRoundedTiB(bytes)
+    : dataDrivesOf(geometry) * driveGB * BYTES_PER_GB
+  return unit === 'TB' ? toTB(Math.round(bytes / BYTES_PER_GB)) : toRoundedTiB(bytes)
 }

@@ -6,6 +6,12 @@ export type Unit = 'TB' | 'GB' | 'TiB' | 'GiB'
 export type Problem = 'empty' | 'notANumber' | 'otherUnit' | 'tooSmall' | 'tooLarge'
 export type Reading<Value> = { value: Value } | { problem: Problem }
 
+/** What a field holds: its text, and the unit on its switch. */
+export interface Entry {
+  text: string
+  unit: Unit
+}
+
 const GB_IN: Record<Unit, number> = { TB: 1000, GB: 1, TiB: 2 ** 40 / 1e9, GiB: 2 ** 30 / 1e9 }
 
 const SPELLINGS: [Unit, RegExp][] = [

@@ -1,53 +1,27 @@
 import { useEffect, useState, type ReactNode } from 'react'
 import { Keyboard } from 'react-native'
-import {
-  calculateClassic,
-  largestTarget,
-  nearestValid,
-  SIZE_LISTS,
-  sizeListOf,
-  sizeToTarget,
-  TARGET_RANGE,
-} from '@/engine'
+import { FREE_SHARE, sizeListOf } from '@/engine'
 import type { ClassicConfig } from '@/engine'
 import { announce } from '@/lib/a11y/screenReader'
-import { amountProblem } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
-import { readTarget } from '@/lib/input/readAmount'
-import { TOPIC_NAMES } from '@/lib/topics/names'
 import { changeClassic } from '@/stores/classicStore'
+import { setNeed, useTargetStore } from '@/stores/targetStore'
 import AppText from '../../ui/AppText'
-import AmountField, { type Entry } from '../../ui/fields/AmountField'
+import AmountField from '../../ui/fields/AmountField'
+import Toggle from '../../ui/fields/Toggle'
 import Select from '../../ui/sheet/Select'
 import type { PickerProps } from './props'
-import { targetKey, targetOption } from './targetOption'
+import SizeListSwitch from './SizeListSwitch'
+import { answerNeed, currentNeed } from './targetAnswer'
+import { targetKey } from './targetOption'
 
 export default function TargetPicker({ config, onClose }: PickerProps): ReactNode {
   const words = useWords()
-  const { t, number, tb, tib, driveSize, decimalMark } = words
-  const level = TOPIC_NAMES[config.level]
-  const sizesTB = [...SIZE_LISTS[sizeListOf(config.driveSizeTB)], config.driveSizeTB]
-  const largestTB = Math.max(...sizesTB)
+  const { t, percent } = words
+  const need = useTargetStore() ?? currentNeed(words, config)
+  const [list, setList] = useState(sizeListOf(config.driveSizeTB))
+  const { options, error, shortfall } = answerNeed(words, config, need, list)
 
-  const [entry, setEntry] = useState<Entry>(() => ({
-    text: number(firstTarget(config, largestTB)),
-    unit: 'TB',
-  }))
-  const reading = readTarget(entry.text, entry.unit, decimalMark)
-  const target = 'value' in reading ? reading.value : null
-  const setups = target ? sizeToTarget(config, target, sizesTB) : []
-  const inUnit = (target ?? entry).unit === 'TiB' ? tib : tb
-
-  const error =
-    'problem' in reading ? amountProblem(words, reading.problem, TARGET_RANGE, inUnit) : null
-  const shortfall =
-    target && setups.length === 0
-      ? t('target.outOfReach', {
-          level,
-          size: driveSize(largestTB),
-          most: inUnit(largestTarget(config, target.unit, largestTB)),
-        })
-      : null
   const message = error ?? shortfall
   useEffect(() => {
     if (message) announce(message)
@@ -58,35 +32,39 @@ export default function TargetPicker({ config, onClose }: PickerProps): ReactNod
       title={t('target.title')}
       subtitle={targetKey(words, config)}
       header={
-        shortfall && (
-          <AppText testID="target-out-of-reach" kind="body" className="pb-2">
-            {shortfall}
-          </AppText>
-        )
+        <>
+          <SizeListSwitch chosen={list} onPick={setList} />
+          {shortfall && (
+            <AppText testID="target-out-of-reach" kind="body" className="py-2">
+              {shortfall}
+            </AppText>
+          )}
+        </>
       }
-      options={setups.map((setup) => targetOption(words, setup, target?.unit))}
-      chosen={setups.find((setup) => sameDrives(setup, config))}
+      options={options}
+      chosen={options.find(({ value }) => sameDrives(value, config))?.value}
       footer={() => (
         <AmountField
           label={t('target.amount')}
-          entry={entry}
+          entry={need}
           units={['TB', 'TiB']}
           error={error}
-          onChange={setEntry}
+          onChange={(entry) => setNeed({ ...need, ...entry })}
           onSubmit={Keyboard.dismiss}
           testID="target-amount"
-        />
+        >
+          <Toggle
+            label={t('target.headroom', { share: percent(FREE_SHARE) })}
+            on={need.headroom}
+            onChange={(headroom) => setNeed({ ...need, headroom })}
+            testID="target-headroom"
+          />
+        </AmountField>
       )}
       onPick={changeClassic}
       onClose={onClose}
     />
   )
-}
-
-/** The current usable space, unless only a RAID-Z too wide to be offered can give that much. */
-function firstTarget(config: ClassicConfig, largestTB: number): number {
-  const { usableTB } = calculateClassic(nearestValid(config).config)
-  return Math.min(usableTB, largestTarget(config, 'TB', largestTB))
 }
 
 function sameDrives(a: ClassicConfig, b: ClassicConfig): boolean {

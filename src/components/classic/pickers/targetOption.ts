@@ -2,10 +2,14 @@ import {
   calculateClassic,
   hasGroups,
   LEVEL_RULES,
+  nearestValid,
+  shownSpace,
   sparesOf,
+  toGB,
   type ClassicConfig,
   type Target,
 } from '@/engine'
+import { cautionNames } from '@/lib/i18n/phrases'
 import type { Words } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
 import type { Option } from '../../ui/sheet/option'
@@ -14,21 +18,27 @@ import type { Option } from '../../ui/sheet/option'
 export function targetOption(
   words: Words,
   setup: ClassicConfig,
-  unit?: Target['unit'],
+  unit: Target['unit'],
 ): Option<ClassicConfig> {
   const { t, tb, tib, driveSize } = words
   const { level, driveCount, driveSizeTB, groupCount } = setup
-  const { usableTB, rawTB, reportedTiB, openZfsTiB, warnings } = calculateClassic(setup)
-  const [inTB, inTiB] = [tb(usableTB), tib(openZfsTiB ?? reportedTiB)]
-  const raw = t('target.raw', { size: tb(rawTB) })
-  const split =
-    hasGroups(level) && t('target.split', { count: groupCount, width: driveCount / groupCount })
+  const { geometry } = nearestValid(setup)
+  const result = calculateClassic(setup)
+  const inTB = tb(shownSpace(level, geometry, toGB(driveSizeTB), 'TB'))
+  const inTiB = tib(shownSpace(level, geometry, toGB(driveSizeTB), 'TiB'))
+  const spares = sparesOf(setup)
+  const array = `${driveCount} × ${driveSize(driveSizeTB)}`
+  const facts = [
+    spares > 0 && t('target.inAll', { count: driveCount + spares }),
+    hasGroups(level) && t('target.split', { count: groupCount, width: geometry.width }),
+    t('target.raw', { size: tb(result.rawTB) }),
+  ]
 
   return {
     value: setup,
-    name: `${driveCount} × ${driveSize(driveSizeTB)}`,
-    detail: split ? `${split} · ${raw}` : raw,
-    caution: warnings.map(({ code }) => t(`caution.${code}`)).join(' · ') || undefined,
+    name: spares > 0 ? t('target.withSpares', { array, count: spares }) : array,
+    detail: facts.filter(Boolean).join(' · '),
+    caution: cautionNames(words, result),
     figure: unit === 'TiB' ? inTiB : inTB,
     note: unit === 'TiB' ? inTB : inTiB,
     testID: `target-${driveCount}x${driveSizeTB}`,
@@ -36,11 +46,7 @@ export function targetOption(
 }
 
 /** What all the rows have in common. */
-export function targetKey({ t }: Words, config: ClassicConfig): string {
-  const count = sparesOf(config)
-  const notes = [
-    count > 0 && t('target.spares', { count }),
-    LEVEL_RULES[config.level].raidz && t('target.zfsKey'),
-  ]
-  return [TOPIC_NAMES[config.level], ...notes.filter(Boolean)].join(' · ')
+export function targetKey({ t }: Words, { level }: ClassicConfig): string {
+  const name = TOPIC_NAMES[level]
+  return LEVEL_RULES[level].raidz ? `${name} · ${t('target.zfsKey')}` : name
 }

@@ -28,6 +28,7 @@ export default function BayPicker({ bays, index, onClose }: Props): ReactNode {
           label={t('bay.fill.label')}
           options={options}
           chosen={fill}
+          fills
           onPick={setFill}
           testID="fill"
         />

@@ -1,27 +1,22 @@
 import type { ReactNode } from 'react'
 import { TextInput, View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
-import { unitTyped, withoutUnit, type Unit } from '@/lib/input/readAmount'
+import { unitTyped, withoutUnit, type Entry, type Unit } from '@/lib/input/readAmount'
 import AppText from '../AppText'
 import Segmented from './Segmented'
 
 const UNIT_NAMES = { TB: 'unit.tb', GB: 'unit.gb', TiB: 'unit.tib' } as const
-
-export interface Entry {
-  text: string
-  unit: Unit
-}
 
 interface Props {
   label: string
   entry: Entry
   /** Offered by a switch, since a number pad has no letters. */
   units: (keyof typeof UNIT_NAMES)[]
-  error: string | null
+  error?: string
   onChange: (entry: Entry) => void
   onSubmit: () => void
   testID: string
-  /** A button at the end of the row. */
+  /** A control at the end of the row. */
   children?: ReactNode
 }
 

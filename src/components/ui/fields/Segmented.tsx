@@ -8,6 +8,8 @@ interface Props<Value> {
   label: string
   options: { value: Value; name: string }[]
   chosen: Value
+  /** Takes a row of its own, above a list. */
+  fills?: boolean
   onPick: (value: Value) => void
   /** Each segment's is `<testID>-<value>`. */
   testID: string
@@ -17,6 +19,7 @@ export default function Segmented<Value extends string>({
   label,
   options,
   chosen,
+  fills,
   onPick,
   testID,
 }: Props<Value>): ReactNode {
@@ -24,7 +27,7 @@ export default function Segmented<Value extends string>({
     <View
       role="radiogroup"
       aria-label={label}
-      className="max-w-full flex-row flex-wrap overflow-hidden rounded-field border border-border bg-field"
+      className={`max-w-full flex-row flex-wrap overflow-hidden rounded-field border border-border bg-field ${fills ? 'mx-0.5 mb-1' : ''}`}
     >
       {options.map(({ value, name }) => (
         <Touchable

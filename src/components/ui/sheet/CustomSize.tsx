@@ -3,9 +3,9 @@ import { SIZE_RANGE_TB } from '@/engine'
 import { announce } from '@/lib/a11y/screenReader'
 import { amountProblem } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
-import { readSize } from '@/lib/input/readAmount'
+import { readSize, type Entry } from '@/lib/input/readAmount'
 import Button from '../Button'
-import AmountField, { type Entry } from '../fields/AmountField'
+import AmountField from '../fields/AmountField'
 
 interface Props {
   /** The size in use, when no list holds it. */
@@ -20,7 +20,7 @@ export default function CustomSize({ initialTB, onPick }: Props): ReactNode {
     text: initialTB === null ? '' : number(initialTB),
     unit: 'TB',
   })
-  const [error, setError] = useState<string | null>(null)
+  const [error, setError] = useState<string>()
 
   const submit = (): void => {
     const reading = readSize(entry.text, entry.unit, decimalMark)
@@ -43,7 +43,7 @@ export default function CustomSize({ initialTB, onPick }: Props): ReactNode {
       error={error}
       onChange={(typed) => {
         setEntry(typed)
-        setError(null)
+        setError(undefined)
       }}
       onSubmit={submit}
       testID="custom-size"

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
 import CustomSize from './CustomSize'
 import Select from './Select'
@@ -33,7 +32,7 @@ export default function SizePicker({
   return (
     <Select<number | null>
       title={title}
-      header={<View className="mx-0.5 mb-1">{header}</View>}
+      header={header}
       options={onEmpty ? [...sizes, empty] : sizes}
       chosen={sizeTB}
       columns={4}
