@@ -64,6 +64,18 @@ test('RAID 6 on twelve drives of 8.909 TiB shows 89.09 TiB', async () => {
   ])
 })
 
+test.each([
+  ['size-suggestion', '12.73 TiB'],
+  ['custom-size-apply', '11.57 TiB'],
+])('with "1.818 TB" from a controller, %s gives %s', async (button, figure) => {
+  await launchWith('RAID6', 9)
+  await tap('classic-size')
+  fireEvent.changeText(byId('custom-size'), '1.818 TB')
+  expect(textOf('size-suggestion')).toMatch(/^Use 2 TB\|Controllers and lsblk count in binary/)
+  await tap(button)
+  expect(textOf('classic-tib')).toContain(figure)
+})
+
 test('a spare counts in raw space, outlasts a level that ignores it, and is stored', async () => {
   const figures = () =>
     ['usable', 'raw', 'efficiency'].map((name) => textOf(`classic-${name}`)).join(' ')

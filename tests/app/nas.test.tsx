@@ -53,6 +53,14 @@ test('Synology keeps 14 drives until one confirmation lets two go', async () => 
   expect(byId('nas-usable')).toHaveTextContent('44 TB')
 })
 
+test('a bay offers the drive that lsblk meant', async () => {
+  const storage = await launchWith('SHR', [4, 4])
+  await tap('bay-1')
+  fireEvent.changeText(byId('custom-size'), '7.3T')
+  await tap('size-suggestion')
+  expect(sizesOf(storage.record('nas'))).toEqual([4, 8])
+})
+
 test('too few drives are filled by a fix that says what it adds', async () => {
   await launchWith('RAIDZ2', [8, null])
   expect(byId('nas-fix')).toHaveTextContent(/add 3 drives of 8 TB/)

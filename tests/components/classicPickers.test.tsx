@@ -134,6 +134,8 @@ describe('the size picker', () => {
     ['1 PB', 'That unit is not TB, GB or TiB. Enter 0.1 to 100 TB.'],
     ['0.05', 'That is too small. Enter 0.1 to 100 TB.'],
     ['122.88 TB', 'That is too large. Enter 0.1 to 100 TB.'],
+    ['50 GB', 'That is too small. Enter 100 to 100,000 GB.'],
+    ['95 TiB', 'That is too large. Enter 0.091 to 90.949 TiB.'],
     ['122.88', 'That is too large. Enter 0.1 to 100 TB.'],
     ['960', 'That is too large. Enter 0.1 to 100 TB. For 960 GB, choose GB.'],
   ])('refuses %j with its cause, and keeps the text and the size', async (typed, message) => {

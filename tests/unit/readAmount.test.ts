@@ -1,7 +1,7 @@
 import * as fc from 'fast-check'
 import { LANGUAGES } from '@/lib/i18n/languages'
 import { wordsFor } from '@/lib/i18n/words'
-import { readSize, readTarget, withoutUnit } from '@/lib/input/readAmount'
+import { driveMeant, readSize, unitInUse, readTarget, withoutUnit } from '@/lib/input/readAmount'
 
 const REGIONS = ['es-MX', 'de-CH', 'fr-CA', 'en-IN', 'en-ZA', 'pt-PT']
 const LOCALES = [
@@ -195,4 +195,21 @@ test('a pasted wall of digits is refused', () => {
 
 test('a typed unit can be taken off, and other text is left alone', () => {
   expect(['7,68 TB', '8', 'eight'].map(withoutUnit)).toEqual(['7,68', '8', 'eight'])
+})
+
+test.each([
+  ['1.818 TB', 2],
+  ['278.8 GB', 0.3],
+  ['7.3T', 8],
+  ['1863 GB', 2],
+  ['894,3G', 0.96],
+  ['10.9', 12],
+  ['3.6T', 4],
+  ['7.28 TiB', 8],
+  ['1.8T', undefined],
+  ['3.59', undefined],
+  ['5 TB', undefined],
+  ['8.909 TiB', undefined],
+])('%j stands for a drive of %s TB', (typed, sizeTB) => {
+  expect(driveMeant(readSize(typed, 'TB', '.').value, unitInUse(typed, 'TB'))).toBe(sizeTB)
 })

@@ -1,4 +1,12 @@
-import { SIZE_RANGE_TB, TARGET_RANGE, toTB, type Range, type Target } from '@/engine'
+import {
+  LISTED_SIZES_TB,
+  SIZE_RANGE_TB,
+  TARGET_RANGE,
+  toGB,
+  toTB,
+  type Range,
+  type Target,
+} from '@/engine'
 import { roundTieUp } from '../i18n/numbers'
 import { plainText, readNumber } from './readNumber'
 
@@ -13,6 +21,8 @@ export interface Entry {
 }
 
 const GB_IN: Record<Unit, number> = { TB: 1000, GB: 1, TiB: 2 ** 40 / 1e9, GiB: 2 ** 30 / 1e9 }
+
+const NEAR_A_LISTED_SIZE = 0.011
 
 const SPELLINGS: [Unit, RegExp][] = [
   [
@@ -32,11 +42,27 @@ const SIGN_NUMBER_AND_UNIT = /^([+-]?)([\d., ]*)(.*)$/
 /** A drive size in TB, to the nearest GB. `decimalMark` is the user's. */
 export function readSize(typed: string, chosen: Unit, decimalMark: string): Reading<number> {
   // No drive has thousands of TB, so there 1,200 is 1.2 in any language.
-  const inTera = (unitTyped(typed) ?? chosen).startsWith('T')
+  const inTera = unitInUse(typed, chosen).startsWith('T')
   const reading = readAmount(typed, chosen, inTera ? '.,' : decimalMark)
   if ('problem' in reading) return reading
   const sizeGB = reading.value.amount * GB_IN[reading.value.unit]
   return outOf(SIZE_RANGE_TB, toTB(sizeGB)) ?? { value: toTB(roundTieUp(sizeGB, 0)) }
+}
+
+/**
+ * The listed drive that an unlisted size stands for, if any. Controllers and `lsblk` print binary
+ * sizes under decimal names: a 2 TB drive is "1.818 TB".
+ */
+export function driveMeant(sizeTB: number, typedIn: Unit): number | undefined {
+  if (LISTED_SIZES_TB.includes(sizeTB)) return undefined
+  const asBinaryTB = (sizeTB * GB_IN[typedIn.startsWith('T') ? 'TiB' : 'GiB']) / GB_IN[typedIn]
+  return LISTED_SIZES_TB.find((listed) => Math.abs(asBinaryTB / listed - 1) <= NEAR_A_LISTED_SIZE)
+}
+
+/** The sizes that a drive may have, in a unit. */
+export function sizeRangeIn(unit: Unit): Range {
+  const inUnit = (sizeTB: number): number => toGB(sizeTB) / GB_IN[unit]
+  return { min: inUnit(SIZE_RANGE_TB.min), max: inUnit(SIZE_RANGE_TB.max) }
 }
 
 export function readTarget(typed: string, chosen: Unit, decimalMark: string): Reading<Target> {
@@ -47,8 +73,12 @@ export function readTarget(typed: string, chosen: Unit, decimalMark: string): Re
   return outOf(TARGET_RANGE, amount) ?? { value: { amount, unit } }
 }
 
-/** The unit at the end of the text, which wins over the chosen one. */
-export function unitTyped(typed: string): Unit | undefined {
+/** A unit at the end of the text wins over the chosen one. */
+export function unitInUse(typed: string, chosen: Unit): Unit {
+  return unitTyped(typed) ?? chosen
+}
+
+function unitTyped(typed: string): Unit | undefined {
   const { spelling } = split(typed)
   return SPELLINGS.find(([, pattern]) => pattern.test(spelling))?.[0]
 }

@@ -14,7 +14,7 @@ import {
 import type { ClassicConfig, SizeList } from '@/engine'
 import { amountProblem } from '@/lib/i18n/phrases'
 import type { Words } from '@/lib/i18n/words'
-import { readTarget, unitTyped } from '@/lib/input/readAmount'
+import { readTarget, unitInUse } from '@/lib/input/readAmount'
 import { TOPIC_NAMES } from '@/lib/topics/names'
 import type { Need } from '@/stores/targetStore'
 import type { Option } from '../../ui/sheet/option'
@@ -43,7 +43,7 @@ export function answerNeed(
 ): Answer {
   const { t, tb, tib, percent, driveSize, decimalMark } = words
   const { level, driveSizeTB } = config
-  const inUnit = (unitTyped(need.text) ?? need.unit).includes('i') ? tib : tb
+  const inUnit = unitInUse(need.text, need.unit).includes('i') ? tib : tb
   const reading = readTarget(need.text, need.unit, decimalMark)
   if ('problem' in reading)
     return { options: [], error: amountProblem(words, reading.problem, TARGET_RANGE, inUnit) }

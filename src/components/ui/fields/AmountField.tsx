@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react'
 import { TextInput, View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
-import { unitTyped, withoutUnit, type Entry, type Unit } from '@/lib/input/readAmount'
+import { unitInUse, withoutUnit, type Entry, type Unit } from '@/lib/input/readAmount'
 import AppText from '../AppText'
 import Segmented from './Segmented'
 
-const UNIT_NAMES = { TB: 'unit.tb', GB: 'unit.gb', TiB: 'unit.tib' } as const
+export const UNIT_NAMES = { TB: 'unit.tb', GB: 'unit.gb', TiB: 'unit.tib' } as const
 
 interface Props {
   label: string
@@ -46,7 +46,7 @@ export default function AmountField(props: Props): ReactNode {
         <Segmented<Unit>
           label={t('amount.unit')}
           options={units.map((value) => ({ value, name: t(UNIT_NAMES[value]) }))}
-          chosen={unitTyped(entry.text) ?? entry.unit}
+          chosen={unitInUse(entry.text, entry.unit)}
           onPick={(unit) => onChange({ text: withoutUnit(entry.text), unit })}
           testID="unit"
         />

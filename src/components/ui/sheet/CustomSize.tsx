@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react'
-import { SIZE_RANGE_TB } from '@/engine'
 import { announce } from '@/lib/a11y/screenReader'
+import { withUnit } from '@/lib/i18n/numbers'
 import { amountProblem } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
-import { readSize, type Entry } from '@/lib/input/readAmount'
+import { driveMeant, readSize, sizeRangeIn, unitInUse, type Entry } from '@/lib/input/readAmount'
 import Button from '../Button'
-import AmountField from '../fields/AmountField'
+import AmountField, { UNIT_NAMES } from '../fields/AmountField'
+import SizeSuggestion from './SizeSuggestion'
 
 interface Props {
   /** The size in use, when no list holds it. */
@@ -15,18 +16,22 @@ interface Props {
 
 export default function CustomSize({ initialTB, onPick }: Props): ReactNode {
   const words = useWords()
-  const { t, number, tb, driveSize, decimalMark } = words
+  const { t, number, driveSize, decimalMark } = words
   const [entry, setEntry] = useState<Entry>({
     text: initialTB === null ? '' : number(initialTB),
     unit: 'TB',
   })
   const [error, setError] = useState<string>()
+  const reading = readSize(entry.text, entry.unit, decimalMark)
+  const unit = unitInUse(entry.text, entry.unit)
+  const meantTB = 'value' in reading && driveMeant(reading.value, unit)
 
   const submit = (): void => {
-    const reading = readSize(entry.text, entry.unit, decimalMark)
     if ('value' in reading) return onPick(reading.value)
 
-    const reasons = [amountProblem(words, reading.problem, SIZE_RANGE_TB, tb)]
+    const named = unit === 'GiB' ? 'TiB' : unit
+    const inUnit = (size: number): string => withUnit(number(size), t(UNIT_NAMES[named]))
+    const reasons = [amountProblem(words, reading.problem, sizeRangeIn(named), inUnit)]
     // Only a bare whole number may have been meant as GB: 960, but not 122.88.
     const asGB = readSize(entry.text, 'GB', decimalMark)
     if ('value' in asGB && /^\s*\d+\s*$/.test(entry.text))
@@ -36,19 +41,22 @@ export default function CustomSize({ initialTB, onPick }: Props): ReactNode {
   }
 
   return (
-    <AmountField
-      label={t('size.custom')}
-      entry={entry}
-      units={['TB', 'GB', 'TiB']}
-      error={error}
-      onChange={(typed) => {
-        setEntry(typed)
-        setError(undefined)
-      }}
-      onSubmit={submit}
-      testID="custom-size"
-    >
-      <Button label={t('size.apply')} onPress={submit} testID="custom-size-apply" />
-    </AmountField>
+    <>
+      {meantTB && <SizeSuggestion sizeTB={meantTB} onPick={onPick} />}
+      <AmountField
+        label={t('size.custom')}
+        entry={entry}
+        units={['TB', 'GB', 'TiB']}
+        error={error}
+        onChange={(typed) => {
+          setEntry(typed)
+          setError(undefined)
+        }}
+        onSubmit={submit}
+        testID="custom-size"
+      >
+        <Button label={t('size.apply')} onPress={submit} testID="custom-size-apply" />
+      </AmountField>
+    </>
   )
 }
