@@ -48,7 +48,7 @@ export default function ClassicScreen(): ReactNode {
         <Screen>
           <DockedPane title={title} onOpen={open}>
             <ClassicResults />
-            <WorkingCard />
+            <WorkingCard folds />
           </DockedPane>
         </Screen>
       )}

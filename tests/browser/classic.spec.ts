@@ -10,6 +10,7 @@ test('RAID 60 on 24 × 18 TB in 3 groups takes eight taps and no scrolling', asy
   }
   await app.expectText('classic-usable', '324 TB')
   await expect(app.byId('classic-usable')).toBeInViewport({ ratio: 1 })
+  await app.tap('odds-more')
   await app.expectText('odds-3', /91\.7%/)
 })
 

@@ -72,6 +72,14 @@ describe('the working', () => {
     expect(textOf('working')).toContain(lines)
   })
 
+  test('in one pane is not built until it is opened', async () => {
+    use(classic('RAID6', 5))
+    await show(<WorkingCard folds />)
+    expect(textOf('working')).toBe("How it's calculated")
+    await tap('working-more')
+    expect(textOf('working')).toContain('|Usable|24 TB|3 × 8 TB|')
+  })
+
   test('is out of sight while the setup is invalid', async () => {
     use(classic('RAID6', 3))
     await show(<WorkingCard />)

@@ -1,48 +1,36 @@
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
-import { LEVEL_RULES, workingOf, ZFS_RESERVE_DIVISOR as divisor, type Drives } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { calculatedClassic } from '@/stores/classicStore'
-import AppText from '../ui/AppText'
+import { toggleFold, useFoldsStore } from '@/stores/foldsStore'
 import Card from '../ui/Card'
+import FoldRow from '../ui/FoldRow'
 import Stowable from '../ui/Stowable'
-import RaidzWorking from './RaidzWorking'
-import WorkingLine, { IN_TIB } from './WorkingLine'
+import WorkingLines from './WorkingLines'
 
-export default function WorkingCard(): ReactNode {
-  const { t, tb, tib, driveSize } = useWords()
-  const { result, drawn } = useStore(calculatedClassic)
-  const { level, driveCount, driveSizeTB } = drawn.config
-  const { reportedTiB, zfsEstimateTiB } = drawn.result
-  const { raw, spare, redundant, usable, zfs } = workingOf(drawn.config, drawn.geometry)
+interface Props {
+  folds?: boolean
+}
 
-  const times = (count: number): string => `${count} × ${driveSize(driveSizeTB)}`
-  const line = (label: string, { count, totalTB }: Drives, sign: '' | '−'): ReactNode =>
-    count > 0 && <WorkingLine label={label} how={times(count)} figure={sign + tb(totalTB)} />
+export default function WorkingCard({ folds }: Props): ReactNode {
+  const { t } = useWords()
+  const valid = useStore(calculatedClassic, ({ result }) => result.valid)
+  const open = useFoldsStore(({ working }) => working || !folds)
+  const title = t('working.title')
 
   return (
-    <Stowable stowed={!result.valid}>
-      <Card title={t('working.title')} testID="working">
-        {line(t('result.raw'), raw, '')}
-        {line(t('working.spares'), spare, '−')}
-        {line(t(`working.${LEVEL_RULES[level].redundancy}`), redundant, '−')}
-        {line(t('result.usable'), usable, '')}
-        <WorkingLine
-          label={t('working.tib')}
-          how={`${tb(usable.totalTB)} ${IN_TIB}`}
-          figure={tib(reportedTiB)}
-        />
-        {zfsEstimateTiB !== null && (
-          <WorkingLine
-            label={t('result.zfsEstimate')}
-            how={`${tb(usable.totalTB)} × ${divisor - 1}/${divisor} ${IN_TIB}`}
-            figure={tib(zfsEstimateTiB)}
+    <Stowable stowed={!valid}>
+      <Card title={folds ? undefined : title} testID="working">
+        {folds && (
+          <FoldRow
+            label={title}
+            open={open}
+            onPress={() => toggleFold('working')}
+            testID="working-more"
+            className="-mt-3"
           />
         )}
-        {zfs && <RaidzWorking drives={times(driveCount)} working={zfs} />}
-        <AppText kind="caption" className="border-t border-border pt-2">
-          {`${t('working.tibAsTb')}\n${t(zfs ? 'working.otherOverhead' : 'working.overhead')}`}
-        </AppText>
+        {open && <WorkingLines />}
       </Card>
     </Stowable>
   )

@@ -12,6 +12,7 @@ import minus from '@/icons/minus.svg'
 import plus from '@/icons/plus.svg'
 import target from '@/icons/target.svg'
 import tick from '@/icons/tick.svg'
+import up from '@/icons/up.svg'
 import warning from '@/icons/warning.svg'
 import type { Palette } from '@/lib/theme/palette'
 import { usePalette } from '@/lib/theme/usePalette'
@@ -30,6 +31,7 @@ const DRAWINGS = {
   plus,
   target,
   tick,
+  up,
   warning,
 }
 

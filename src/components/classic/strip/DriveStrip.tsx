@@ -4,9 +4,11 @@ import type { ClassicConfig, Geometry, Segment } from '@/engine'
 import { arrayOutlook } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { failureOutcome } from '@/stores/failedDrivesStore'
+import { toggleFold, useFoldsStore } from '@/stores/foldsStore'
 import RoleKey from '../../result/RoleKey'
 import AppText from '../../ui/AppText'
 import Card from '../../ui/Card'
+import FoldRow from '../../ui/FoldRow'
 import DriveGrid from './DriveGrid'
 import OddsTable from './OddsTable'
 import StripHeader from './StripHeader'
@@ -21,6 +23,7 @@ export default function DriveStrip({ config, geometry, segments }: Props): React
   const words = useWords()
   const { t } = words
   const outcome = useStore(failureOutcome)
+  const oddsOpen = useFoldsStore((open) => open.odds)
   const grouped = geometry.groups > 1
 
   return (
@@ -39,7 +42,16 @@ export default function DriveStrip({ config, geometry, segments }: Props): React
           {arrayOutlook(words, config, outcome)}
         </AppText>
       )}
-      {grouped && <OddsTable {...geometry} />}
+      {grouped && (
+        <FoldRow
+          label={t('strip.odds')}
+          open={oddsOpen}
+          onPress={() => toggleFold('odds')}
+          testID="odds-more"
+          className="border-t border-border"
+        />
+      )}
+      {grouped && oddsOpen && <OddsTable {...geometry} />}
     </Card>
   )
 }
