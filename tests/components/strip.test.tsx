@@ -31,6 +31,7 @@ function showStrip(config) {
 
 test('groups and spares are captioned, numbered, patterned and spoken', async () => {
   await showStrip({ ...classic('RAID50', 6, 0.96, 2), spareCount: 1 })
+  expect(textOf(screen.getByRole('heading'))).toBe('7 drives')
   expect(captions()).toEqual(['Group 1', 'Group 2', 'Hot spares'])
   expect(tiles().map(textOf).join('')).toBe('1231231')
   expect(tiles().map(patternOf).join(' ')).toBe('solid solid dots solid solid dots hatch')
@@ -53,9 +54,13 @@ test('one group has no caption and no odds', async () => {
   expect(textOf('role-key')).toBe('data|parity, spread over all drives')
 })
 
-test('pairs have no captions', async () => {
+test("pairs have no captions, and their tiles show the pair's number", async () => {
   await showStrip(classic('RAID10', 6))
   expect([captions(), patternOf(byId('drive-2'))]).toEqual([[], 'stripes'])
+  expect([tiles().map(textOf).join(''), spokenAs('drive-5')]).toEqual([
+    '112233',
+    'Drive 1 of group 3, 8 TB, data',
+  ])
 })
 
 test('the odds are one row that opens on a tap, and stays as it was left', async () => {

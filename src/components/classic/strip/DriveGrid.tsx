@@ -42,6 +42,7 @@ export default function DriveGrid({ geometry, segments, lostGroups }: Props): Re
               drive={cell.index}
               number={(cell.index % width) + 1}
               group={groups > 1 ? group + 1 : null}
+              paired={groups > 1 && width === 2}
               groupLost={groups > 1 && lostGroups.includes(group)}
               {...segments[cell.index][0]}
               {...span}

@@ -28,7 +28,7 @@ export default function DriveStrip({ config, geometry, segments }: Props): React
 
   return (
     <Card testID="drive-strip">
-      <StripHeader outcome={outcome} />
+      <StripHeader drives={segments.length} outcome={outcome} />
       <DriveGrid geometry={geometry} segments={segments} lostGroups={outcome?.lostGroups ?? []} />
       <RoleKey
         segments={segments}

@@ -19,10 +19,21 @@ interface Props extends Segment, Span {
   /** Counted from 1 within its group. */
   number: number
   group: number | null
+  /** A pair has no caption, so its tiles show its number in place of their own. */
+  paired: boolean
   groupLost: boolean
 }
 
-function DriveTile({ role, sizeTB, drive, number, group, groupLost, ...span }: Props): ReactNode {
+function DriveTile({
+  role,
+  sizeTB,
+  drive,
+  number,
+  group,
+  paired,
+  groupLost,
+  ...span
+}: Props): ReactNode {
   const { t, driveSize } = useWords()
   const failed = useFailedDrivesStore((drives) => drives.includes(drive))
   const facts = { number, group, size: driveSize(sizeTB), role: t(`role.${role}`) }
@@ -41,7 +52,7 @@ function DriveTile({ role, sizeTB, drive, number, group, groupLost, ...span }: P
       style={spanStyle(span)}
     >
       <AppText kind="strong" className={groupLost ? 'text-on-accent' : failed ? 'text-error' : ''}>
-        {failed ? '×' : number}
+        {failed ? '×' : paired ? group : number}
       </AppText>
       {!failed && !groupLost && <RoleFill role={role} />}
     </Touchable>

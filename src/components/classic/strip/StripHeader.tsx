@@ -10,6 +10,8 @@ import Badge from '../../ui/Badge'
 import TextButton from '../../ui/TextButton'
 
 interface Props {
+  /** Spares included. */
+  drives: number
   outcome: FailureOutcome | null
 }
 
@@ -17,7 +19,7 @@ interface Props {
  * As tall with a status as without, so that the drives stay under the thumb. In a narrow card the
  * title gives way.
  */
-export default function StripHeader({ outcome }: Props): ReactNode {
+export default function StripHeader({ drives, outcome }: Props): ReactNode {
   const words = useWords()
   const { t } = words
   const largeText = useLargeText()
@@ -26,7 +28,7 @@ export default function StripHeader({ outcome }: Props): ReactNode {
   return (
     <View className="-mb-2 -mt-2.5 flex-row flex-wrap items-center gap-x-2">
       <AppText role="heading" kind="section" className={outcome ? 'hidden roomy:flex' : ''}>
-        {t('strip.title')}
+        {t('strip.title', { count: drives })}
       </AppText>
       {/* Two views: a phone breaks the inner row by percentages of the outer one. */}
       <View className={`flex-1 ${largeText ? 'min-w-full' : 'min-w-[60%] web:min-w-min'}`}>
