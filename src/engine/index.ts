@@ -44,6 +44,7 @@ export {
 } from './nas/bays'
 export { calculateNas } from './nas/calculate'
 export { compareSystems, differenceFrom, type Comparison, type Difference } from './nas/compare'
-export { realLimitOf, realUpgradeOf, type RealLimit } from './nas/realLimits'
+export { realLimitOf, type RealLimit } from './nas/realLimits'
 export { parityOf, SYSTEM_RULES } from './nas/systems'
 export { findBiggestUpgrade } from './nas/upgrade'
+export { adviseOnUpgrade, type Purchase } from './nas/upgradeAdvice'

@@ -100,11 +100,32 @@ describe('the upgrade card', () => {
     expect(sizesOf(useNasStore.getState())).toEqual([6, 18, 12])
   })
 
-  test('says when the real product would gain less', async () => {
-    await showWith(nas('SHR2', [4, 4, 8, 8]), <UpgradeCard />)
-    expect(textOf('upgrade')).toMatch(
-      /to gain 4 TB of usable space\.\|Expect a gain of 0 TB on the real product\. DSM needs 4 drives/,
-    )
+  test.each([
+    [nas('SHR2', [4, 4, 8, 8]), 2],
+    [nas('SHR', times(4, 8)), 2],
+    [nas('SHR2', times(4, 8)), 4],
+  ])(
+    'offers nothing where one drive gains nothing, and says how many it takes (%#)',
+    async (config, count) => {
+      await showWith(config, <UpgradeCard />)
+      expect(textOf('upgrade')).toBe(
+        `Biggest upgrade|No single drive adds space. To gain any, replace the ${count} smallest drives with larger ones.`,
+      )
+    },
+  )
+
+  test.each([
+    [
+      [4, 4, 16, 16, null],
+      'Put a new 16 TB drive in empty bay 5 to gain 4 TB of usable space.|A smaller drive of 4 TB gains as much.|On a real NAS, usable space is likely to go from 8 TB to 12 TB.|An upgrade',
+    ],
+    [
+      [2, 8, 12, 12],
+      'Replace the 2 TB drive in bay 1 with 12 TB to gain 12 TB of usable space.|On a real NAS, usable space is likely to go from 4 TB to 16 TB.|An upgrade',
+    ],
+  ])("gives one account of SHR-2 on %j, the real product's", async (sizes, account) => {
+    await showWith(nas('SHR2', sizes), <UpgradeCard />)
+    expect(textOf('upgrade')).toContain(account)
   })
 
   test.each([

@@ -1,4 +1,5 @@
 import {
+  adviseOnUpgrade,
   baysOf,
   calculateNas,
   compareSystems,
@@ -6,7 +7,6 @@ import {
   drivesBeyond,
   findBiggestUpgrade,
   realLimitOf,
-  realUpgradeOf,
   withBayCount,
 } from '@/engine'
 import { nas, sizesOf, times } from '../support/configs'
@@ -154,14 +154,35 @@ test.each([
 ])("the real product's limit (%#)", (config, limit) => expect(realLimitOf(config)).toEqual(limit))
 
 test.each([
-  [nas('SHR2', [4, 4, 8, 8]), 4, 0],
-  [nas('SHR2', [2, 2, 6, 8, 8, null]), 8, 10],
-  [nas('UNRAID', [...times(28, 10), 2, null]), 10, 8],
-  [nas('SHR2', [4, 8, 8, 8]), 4, undefined],
-])(
-  'what the biggest upgrade gains by the formula, and within a limit (%#)',
-  (config, gainTB, realTB) => {
-    const upgrade = findBiggestUpgrade(config)
-    expect([upgrade.gainTB, realUpgradeOf(config, upgrade)?.gainTB]).toEqual([gainTB, realTB])
-  },
-)
+  [nas('SHR2', [4, 4, 8, 8]), { drivesToReplace: 2 }],
+  [nas('SHR', times(4, 8)), { drivesToReplace: 2 }],
+  [nas('SHR2', times(4, 8)), { drivesToReplace: 4 }],
+  [nas('RAIDZ1', [4, 4, 4, 8, 8]), { drivesToReplace: 3 }],
+  [nas('UNRAID', [...times(29, 10), null]), { drivesToReplace: 2 }],
+  [nas('SHR', times(4, 30)), null],
+  [nas('SHR2', [4, 4]), null],
+  [nas('SHR', [4, 4, 10, 10]), { bayIndex: 0, newSizeTB: 10, gainTB: 6 }],
+  [
+    nas('SHR2', [4, 4, 16, 16, null]),
+    { bayIndex: 4, newSizeTB: 16, gainTB: 4, real: { beforeTB: 8, afterTB: 12 }, enoughTB: 4 },
+  ],
+  [
+    nas('SHR2', [2, 8, 12, 12]),
+    { bayIndex: 0, newSizeTB: 12, gainTB: 12, real: { beforeTB: 4, afterTB: 16 } },
+  ],
+  // The formula sees no gain here, but DSM mirrors the four largest.
+  [
+    nas('SYN_RAID1', [2, 2, 6, 6, 6]),
+    { bayIndex: 0, newSizeTB: 6, gainTB: 4, real: { beforeTB: 2, afterTB: 6 } },
+  ],
+])('the advice on the next drive (%#)', (config, advice) => {
+  expect(adviseOnUpgrade(config)).toEqual(advice)
+})
+
+test("the spec's own search still goes by the formula", () => {
+  expect(findBiggestUpgrade(nas('SHR2', [4, 4, 8, 8]))).toEqual({
+    bayIndex: 0,
+    newSizeTB: 8,
+    gainTB: 4,
+  })
+})

@@ -1,5 +1,12 @@
 import * as fc from 'fast-check'
-import { calculateNas, findBiggestUpgrade, PRESET_SIZES_TB, SYSTEMS, withBaySize } from '@/engine'
+import {
+  adviseOnUpgrade,
+  calculateNas,
+  findBiggestUpgrade,
+  PRESET_SIZES_TB,
+  SYSTEMS,
+  withBaySize,
+} from '@/engine'
 import { nas, sizesOf } from '../support/configs'
 
 fc.configureGlobal({ seed: 20270106, numRuns: 60 })
@@ -33,6 +40,16 @@ const FORMULAS = {
   BTRFS_RAID1: (sizes) => Math.min(sum(sizes) / 2, sum(sizes) - sizes[0]),
 }
 
+const REAL_FORMULAS = {
+  ...FORMULAS,
+  SHR2: (sizes) => sizes[3] + allBut(3)(sizes),
+  SYN_RAID1: (sizes) => sizes.slice(0, 4).at(-1),
+  UNRAID: (sizes, parity) => sum(sizes.slice(Math.min(parity, 2)).slice(0, 28)),
+}
+const largestFirst = (sizes) => sizes.filter(Boolean).sort((a, b) => b - a)
+const real = ({ system, parityCount }, sizes) =>
+  REAL_FORMULAS[system](largestFirst(sizes), parityCount)
+
 describe.each(SYSTEMS)('%s', (system) => {
   const bays = fc.array(fc.option(size, { freq: 4 }), { minLength: 2, maxLength: 30, size: 'max' })
   const anySetup = fc
@@ -46,9 +63,7 @@ describe.each(SYSTEMS)('%s', (system) => {
   })
 
   holds('usable space matches the formula', validSetup, (config) => {
-    const sizes = sizesOf(config)
-      .filter(Boolean)
-      .sort((a, b) => b - a)
+    const sizes = largestFirst(sizesOf(config))
     expect(usable(config)).toBeCloseTo(FORMULAS[system](sizes, config.parityCount), 8)
   })
 
@@ -99,4 +114,31 @@ describe.each(SYSTEMS)('%s', (system) => {
       expect(findBiggestUpgrade(config)).toEqual(best)
     },
   )
+
+  const smallSetup = fc
+    .array(fc.option(size, { freq: 10 }), { minLength: 4, maxLength: 6 })
+    .map((sizes) => calculateNas(nas(system, sizes)).error?.fix ?? nas(system, sizes))
+
+  test('every purchase offered gains on the real product, and none is withheld', () => {
+    const property = fc.property(fc.oneof(validSetup, smallSetup), (config) => {
+      const sizes = sizesOf(config)
+      const gain = (after) => real(config, after) - real(config, sizes)
+      const replacing = (count) =>
+        largestFirst(sizes)
+          .reverse()
+          .map((each, rank) => (rank < count ? Math.max(each, 30) : each))
+      const advice = adviseOnUpgrade(config)
+
+      if (advice?.newSizeTB) {
+        expect(advice.gainTB).toBeGreaterThan(0)
+        for (const bought of [advice.newSizeTB, advice.enoughTB].filter(Boolean))
+          expect(gain(sizes.with(advice.bayIndex, bought))).toBeCloseTo(advice.gainTB, 8)
+      } else {
+        const needed = sizes.map((_, bay) => bay + 1).find((count) => gain(replacing(count)) > 1e-9)
+        expect(Math.max(...sizes.map((_, bay) => gain(sizes.with(bay, 30))))).toBeLessThan(1e-9)
+        expect(advice?.drivesToReplace).toBe(needed)
+      }
+    })
+    fc.assert(property, { numRuns: 300 })
+  })
 })

@@ -1,6 +1,6 @@
-import type { NasConfig, Upgrade } from '../types'
+import type { NasConfig } from '../types'
 import { toGB, toTB } from '../units'
-import { sizesLargestFirst, withBaySize } from './bays'
+import { sizesLargestFirst } from './bays'
 import { findNasError } from './errors'
 import { parityOf, usableGBOf } from './systems'
 
@@ -17,8 +17,16 @@ export interface RealLimit {
 }
 
 export function realLimitOf(config: NasConfig): RealLimit | null {
-  if (findNasError(config)) return null
-  const sizesGB = sizesLargestFirst(config.bays)
+  return findNasError(config) ? null : limitOn(config, sizesLargestFirst(config.bays))
+}
+
+/** What the real product gives, for drives sorted largest first. */
+export function realUsableGBOf(config: NasConfig, sizesGB: number[]): number {
+  const limit = limitOn(config, sizesGB)
+  return limit ? toGB(limit.usableTB) : usableGBOf(config, sizesGB)
+}
+
+function limitOn(config: NasConfig, sizesGB: number[]): RealLimit | null {
   const { system } = config
 
   // SHR-2's layers are RAID 6, which needs four drives. On three, a layer gives its own height.
@@ -35,18 +43,4 @@ export function realLimitOf(config: NasConfig): RealLimit | null {
   if (system === 'UNRAID')
     return atMost('TOO_MANY_DATA_DRIVES', UNRAID_MOST_DATA_DRIVES, parityOf(config))
   return null
-}
-
-/** The limit that a purchase would run into, and what it would gain within it. */
-export function realUpgradeOf(
-  config: NasConfig,
-  { bayIndex, newSizeTB }: Upgrade,
-): { limit: RealLimit; gainTB: number } | null {
-  const limit = realLimitOf({ ...config, bays: withBaySize(config.bays, bayIndex, newSizeTB) })
-  if (!limit) return null
-  const before = realLimitOf(config)
-  const beforeGB = before
-    ? toGB(before.usableTB)
-    : usableGBOf(config, sizesLargestFirst(config.bays))
-  return { limit, gainTB: toTB(toGB(limit.usableTB) - beforeGB) }
 }

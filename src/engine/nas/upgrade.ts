@@ -5,17 +5,20 @@ import { sizesLargestFirst } from './bays'
 import { findNasError } from './errors'
 import { usableGBOf } from './systems'
 
-const LARGEST_PRESET_TB = Math.max(...PRESET_SIZES_TB)
+export const LARGEST_PRESET_TB = Math.max(...PRESET_SIZES_TB)
 
 /** The one purchase that gains most; on a tie the smaller drive, then the lowest bay. */
 export function findBiggestUpgrade(config: NasConfig): Upgrade | null {
-  if (findNasError(config)) return null
+  return findNasError(config) ? null : bestPurchase(config, usableGBOf)
+}
 
+/** The same search by any measure of space that a larger drive never lowers. */
+export function bestPurchase(config: NasConfig, spaceOf: typeof usableGBOf): Upgrade | null {
   const sizesGB = sizesLargestFirst(config.bays)
-  const usableGB = usableGBOf(config, sizesGB)
+  const usableGB = spaceOf(config, sizesGB)
   const gainGB = (bay: Bay, newSizeTB: number): number =>
     newSizeTB > (bay.sizeTB ?? 0)
-      ? usableGBOf(config, swapDrive(sizesGB, bay.sizeTB, newSizeTB)) - usableGB
+      ? spaceOf(config, swapDrive(sizesGB, bay.sizeTB, newSizeTB)) - usableGB
       : 0
 
   // A larger drive never gains less, so the largest preset shows the most that a bay can gain.
