@@ -1,49 +1,42 @@
 import { create } from 'zustand'
 import { shallow } from 'zustand/shallow'
-import type { Baseline, NasConfig } from '@/engine'
-import { changeNas, calculatedNas, useNasStore } from './nasStore'
+import type { Baseline } from '@/engine'
+import { calculatedNas, changeNasUndoably } from './nasStore'
+import { forgetUndo, offerUndo } from './undoStore'
 
 export const useBaselineStore = create<Baseline | null>(() => null)
 
-interface Undo {
-  action: 'save' | 'revert' | 'clear'
-  config: NasConfig
-  baseline: Baseline
+function setBaseline(baseline: Baseline | null): void {
+  forgetUndo()
+  useBaselineStore.setState(baseline, true)
 }
 
-/** What the last baseline action replaced, until the next change. Never stored. */
-export const useUndoStore = create<Undo | null>(() => null)
+/** Lets Undo bring back a baseline that the current one, or the lack of one, has replaced. */
+export function offerBaselineBack(replaced: Baseline | null): void {
+  if (replaced)
+    offerUndo(useBaselineStore.getState() ? 'save' : 'clear', () => setBaseline(replaced))
+}
 
-const forgetUndo = (): void => useUndoStore.setState(null, true)
-useNasStore.subscribe(forgetUndo)
-useBaselineStore.subscribe(forgetUndo)
+function replaceBaseline(baseline: Baseline | null): void {
+  const replaced = useBaselineStore.getState()
+  setBaseline(baseline)
+  offerBaselineBack(replaced)
+}
 
-function undoably(action: Undo['action'], act: () => void): void {
-  const [config, baseline] = [useNasStore.getState(), useBaselineStore.getState()]
-  // Saving or reverting to what is already there must not use up the undo of what went before.
-  if (action !== 'clear' && shallow(config, baseline?.config)) return
-  act()
-  if (baseline) useUndoStore.setState({ action, config, baseline }, true)
+/** Saving or reverting to what is already there must not use up the undo of what went before. */
+function atBaseline(): boolean {
+  return shallow(calculatedNas.getState().config, useBaselineStore.getState()?.config)
 }
 
 export function saveBaseline(): void {
   const { config, result } = calculatedNas.getState()
-  undoably('save', () =>
-    useBaselineStore.setState({ config, savedAt: new Date().toISOString(), result }, true),
-  )
+  if (!atBaseline()) replaceBaseline({ config, savedAt: new Date().toISOString(), result })
 }
 
 export function revertToBaseline(): void {
-  undoably('revert', () => changeNas({ ...useBaselineStore.getState()?.config }))
+  if (!atBaseline()) changeNasUndoably('revert', { ...useBaselineStore.getState()?.config })
 }
 
 export function clearBaseline(): void {
-  undoably('clear', () => useBaselineStore.setState(null, true))
-}
-
-export function undoBaselineAction(): void {
-  const undo = useUndoStore.getState()
-  if (!undo) return
-  changeNas(undo.config)
-  useBaselineStore.setState(undo.baseline, true)
+  replaceBaseline(null)
 }

@@ -11,9 +11,10 @@ import {
   withBayCount,
   withBaySize,
 } from '@/engine'
-import type { Bay, Drive, Fill, NasConfig } from '@/engine'
+import type { Bay, Drive, Fill, NasConfig, Upgrade } from '@/engine'
 import { change } from './change'
 import { derive } from './derive'
+import { forgetUndo, offerUndo } from './undoStore'
 
 export const useNasStore = create<NasConfig>(() => ({
   system: 'SHR',
@@ -27,7 +28,21 @@ export const calculatedNas = derive(useNasStore, (config) => ({
 }))
 
 export function changeNas(changes: Partial<NasConfig>): void {
+  const before = useNasStore.getState()
   change(useNasStore, changes)
+  if (useNasStore.getState() !== before) forgetUndo()
+}
+
+export function changeNasUndoably(action: 'revert' | 'upgrade', changes: Partial<NasConfig>): void {
+  const before = useNasStore.getState()
+  changeNas(changes)
+  offerUndo(action, () => changeNas(before))
+}
+
+export function tryUpgrade({ bayIndex, newSizeTB }: Upgrade): void {
+  changeNasUndoably('upgrade', {
+    bays: withBaySize(useNasStore.getState().bays, bayIndex, newSizeTB),
+  })
 }
 
 export function setBaySize(index: number, sizeTB: number | null, fill?: Fill): void {

@@ -91,6 +91,19 @@ test('a baseline outlives a change of system and a relaunch, until it is cleared
   expect(isShown('nas-revert')).toBe(false)
 })
 
+test.each([[[4, 6, 10, 10]], [[4, 30, 30]]])(
+  'Try it on %j can be undone, until the next change',
+  async (sizes) => {
+    const storage = await launchWith('SHR', sizes)
+    await tap('nas-upgrade')
+    expect(sizesOf(storage.record('nas'))).toEqual(sizes.with(0, sizes.at(-1)))
+    await tap('nas-undo')
+    expect([sizesOf(storage.record('nas')), isShown('nas-undo')]).toEqual([sizes, false])
+    await tap('nas-upgrade nas-bays-up')
+    expect(isShown('nas-undo')).toBe(false)
+  },
+)
+
 describe('many bays take few taps', () => {
   test('a 24-bay Unraid of one size takes nine from a first launch, with a question before its drives go', async () => {
     const storage = await launch()

@@ -8,14 +8,14 @@ import {
   clearBaseline,
   revertToBaseline,
   saveBaseline,
-  undoBaselineAction,
   useBaselineStore,
-  useUndoStore,
 } from '@/stores/baselineStore'
 import { calculatedNas } from '@/stores/nasStore'
+import { useUndoStore } from '@/stores/undoStore'
 import AppText from '../ui/AppText'
 import Button from '../ui/Button'
 import Card from '../ui/Card'
+import CardHeader from '../ui/CardHeader'
 import StayPut from '../ui/panes/StayPut'
 import TextButton from '../ui/TextButton'
 
@@ -36,18 +36,15 @@ export default function BaselineCard(): ReactNode {
   return (
     <StayPut through={presses}>
       <Card>
-        <View className="-my-3 min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3">
-          <AppText role="heading" kind="section" className="max-w-full">
-            {t('baseline.title')}
-          </AppText>
-          {undo && (
+        <CardHeader title={t('baseline.title')}>
+          {undo && undo.action !== 'upgrade' && (
             <TextButton
               label={t(`baseline.undo.${undo.action}`)}
-              onPress={staying(undoBaselineAction)}
+              onPress={staying(undo.restore)}
               testID="nas-undo"
             />
           )}
-        </View>
+        </CardHeader>
         <AppText testID="baseline" kind="note">
           {baseline ? describe(words, baseline) : t('baseline.hint')}
         </AppText>

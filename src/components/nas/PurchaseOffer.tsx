@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import type { NasConfig, Purchase } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { GROWTH_RULES } from '@/lib/topics/infoSheets'
-import { setBaySize } from '@/stores/nasStore'
+import { tryUpgrade } from '@/stores/nasStore'
 import AppText from '../ui/AppText'
 import Button from '../ui/Button'
 import Emphasis from '../ui/Emphasis'
@@ -43,7 +43,7 @@ export default function PurchaseOffer({ config, purchase }: Props): ReactNode {
       )}
       <Button
         label={t('upgrade.apply')}
-        onPress={() => setBaySize(bayIndex, newSizeTB)}
+        onPress={() => tryUpgrade(purchase)}
         testID="nas-upgrade"
       />
     </>

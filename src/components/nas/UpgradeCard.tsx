@@ -2,18 +2,25 @@ import type { ReactNode } from 'react'
 import { adviseOnUpgrade } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import { useNasStore } from '@/stores/nasStore'
+import { useUndoStore } from '@/stores/undoStore'
 import AppText from '../ui/AppText'
 import Card from '../ui/Card'
+import CardHeader from '../ui/CardHeader'
+import TextButton from '../ui/TextButton'
 import PurchaseOffer from './PurchaseOffer'
 
 export default function UpgradeCard(): ReactNode {
   const { t } = useWords()
   const config = useNasStore()
   const advice = adviseOnUpgrade(config)
-  if (!advice) return null
+  const undo = useUndoStore((last) => last?.action === 'upgrade' && last.restore)
+  if (!advice && !undo) return null
 
   return (
-    <Card title={t('upgrade.title')} testID="upgrade">
+    <Card testID="upgrade">
+      <CardHeader title={t('upgrade.title')}>
+        {undo && <TextButton label={t('upgrade.undo')} onPress={undo} testID="nas-undo" />}
+      </CardHeader>
       {advice &&
         ('drivesToReplace' in advice ? (
           <AppText kind="body">
