@@ -1,6 +1,7 @@
 import { act, fireEvent } from '@testing-library/react-native'
 import { Alert } from 'react-native'
 import { calculateNas } from '@/engine'
+import { PALETTES } from '@/lib/theme/palette'
 import { nas, sizesOf, times } from '../support/configs'
 import {
   byId,
@@ -182,6 +183,20 @@ test('scrolled down, the pinned line names the system that Compare set', async (
   scrollTo(byId('pane-first'), 600, 2000)
   await tap('nas-compare compare-SYN_RAID6')
   expect(textOf('nas-pinned')).toBe('Synology RAID 6 · 8 TB of 24 TB · 33.3%')
+})
+
+test("the real product's figure goes wherever the formula's does", async () => {
+  await launchWith('SHR2', [4, 4, 8, 8])
+  await tap('nas-save bay-1 option-8')
+  expect(textOf('pane-first')).toContain('|+4 TB usable|Likely ±0 TB on a real NAS|')
+  expect(byId('nas-change')).toHaveStyle({ color: PALETTES.light.secondary })
+
+  await tap('nas-save')
+  scrollTo(byId('pane-first'), 600, 2000)
+  expect([textOf('nas-pinned'), textOf('baseline')]).toEqual([
+    'Synology SHR-2 · 12 TB of 28 TB · 42.9%\nLikely 8 TB on a real NAS',
+    'Saved: Synology SHR-2, 12 TB usable.\nLikely 8 TB on a real NAS\n3 × 8 TB + 1 × 4 TB',
+  ])
 })
 
 test.each([

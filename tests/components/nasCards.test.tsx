@@ -81,7 +81,11 @@ test.each([
   ],
   [
     nas('RAIDZ2', times(8, 8)),
-    'ZFS RAID-Z2\n41.25 TiB in zfs list\nZFS estimate, by rule of thumb: 42.29 TiB\ntolerates 2 failures · 0 TB unused|48 TB',
+    'ZFS RAID-Z2\n41.25 TiB in zfs list\ntolerates 2 failures · 0 TB unused|48 TB',
+  ],
+  [
+    nas('SNAPRAID', times(11, 4)),
+    'SnapRAID\ntolerates 1 failure · 0 TB unused · 1 parity drive\nMore parity advised|40 TB',
   ],
   [nas('UNRAID', [4, 4], 2), 'Unraid\nUnraid needs at least 3 drives with parity set to 2|—'],
   [nas('SHR', times(14, 4)), 'Synology SHR\nThis app handles up to 12 bays for Synology SHR|—'],

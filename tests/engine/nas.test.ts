@@ -34,8 +34,13 @@ describe('acceptance', () => {
   })
 
   test('8: a larger drive gains 4 TB on the baseline', () => {
-    const [before, after] = [4, 8].map((size) => calculateNas(nas('SHR', [size, 4, 8, 8])))
-    expect(differenceFrom(before, after)).toEqual({ usableTB: 4, unusedTB: 0, failures: 0 })
+    const [before, after] = [4, 8].map((size) => nas('SHR', [size, 4, 8, 8]))
+    expect(differenceFrom(before, after)).toEqual({
+      usableTB: 4,
+      realTB: 4,
+      unusedTB: 0,
+      failures: 0,
+    })
   })
 
   test('9: SnapRAID recommends 2 parity drives for 10 data drives', () => {
@@ -130,9 +135,9 @@ test('there is no upgrade where no single drive gains', () => {
 })
 
 test('a difference is exact, and absent while the setup is invalid', () => {
-  const [a, b] = [0.1, 0.3].map((size) => calculateNas(nas('SHR', [size, size])))
+  const [a, b] = [0.1, 0.3].map((size) => nas('SHR', [size, size]))
   expect(differenceFrom(b, a).usableTB).toBe(-0.2)
-  expect(differenceFrom(a, calculateNas(nas('SHR2', [4, 4])))).toBeNull()
+  expect(differenceFrom(a, nas('SHR2', [4, 4]))).toBeNull()
 })
 
 test.each([

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { countBySize, drivesIn, type Baseline } from '@/engine'
+import { realLimitInBrief } from '@/lib/i18n/phrases'
 import { useWords, type Words } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
 import {
@@ -78,9 +79,16 @@ export default function BaselineCard(): ReactNode {
   )
 }
 
-function describe({ t, tb, driveSize }: Words, { config, result }: Baseline): string {
+function describe(words: Words, { config, result }: Baseline): string {
+  const { t, tb, driveSize } = words
   const drives = countBySize(drivesIn(config.bays)).map(
     ([sizeTB, count]) => `${count}\u00a0×\u00a0${driveSize(sizeTB)}`,
   )
-  return `${t('baseline.saved', { system: TOPIC_NAMES[config.system], usable: tb(result.usableTB) })}\n${drives.join(' + ')}`
+  const saved = t('baseline.saved', {
+    system: TOPIC_NAMES[config.system],
+    usable: tb(result.usableTB),
+  })
+  return [saved, realLimitInBrief(words, config, result), drives.join(' + ')]
+    .filter(Boolean)
+    .join('\n')
 }

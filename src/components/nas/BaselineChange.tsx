@@ -11,16 +11,19 @@ interface Props {
 
 export default function BaselineChange({ difference }: Props): ReactNode {
   const { t, signed, signedTB } = useWords()
-  const { usableTB, unusedTB, failures } = difference
+  const { usableTB, realTB, unusedTB, failures } = difference
 
   return (
     <FigureRow label={t('baseline.change')}>
       <View className="max-w-full flex-row flex-wrap items-start gap-1">
         <Badge
           text={t('baseline.usable', { change: signedTB(usableTB) })}
-          tone={toneOf(usableTB)}
+          tone={realTB === usableTB ? toneOf(usableTB) : 'neutral'}
           testID="nas-change"
         />
+        {realTB !== usableTB && (
+          <Badge text={t('realLimit.figure', { size: signedTB(realTB) })} tone="caution" />
+        )}
         {unusedTB !== 0 && (
           <Badge text={t('baseline.unused', { change: signedTB(unusedTB) })} tone="neutral" />
         )}

@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react'
 import { realLimitOf, SYSTEM_RULES, type NasConfig, type NasResult } from '@/engine'
-import { failuresTolerated, nasReason, realLimitNote, zfsListFigure } from '@/lib/i18n/phrases'
+import {
+  cautionNames,
+  failuresTolerated,
+  nasReason,
+  realLimitNote,
+  sideBySide,
+  zfsListFigure,
+} from '@/lib/i18n/phrases'
 import { useWords, type Words } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
 import OptionRow from '../ui/sheet/OptionRow'
@@ -20,7 +27,7 @@ export default function ComparisonRow({ config, result, chosen, onPress }: Props
       name={TOPIC_NAMES[config.system]}
       lead={zfsListFigure(words, result)}
       detail={describe(words, config, result)}
-      caution={limit ? realLimitNote(words, limit) : undefined}
+      caution={sideBySide([limit && realLimitNote(words, limit), cautionNames(words, result)])}
       figure={result.valid ? words.tb(result.usableTB) : null}
       chosen={chosen}
       framed
@@ -33,12 +40,10 @@ export default function ComparisonRow({ config, result, chosen, onPress }: Props
 function describe(words: Words, config: NasConfig, result: NasResult): string {
   if (result.error) return nasReason(words, config, result.error)
 
-  const { t, tb, tib } = words
-  const { failuresMin: count, unusedTB, zfsEstimateTiB } = result
-  const facts = [failuresTolerated(words, result), t('drawing.unused', { size: tb(unusedTB) })]
-  if (SYSTEM_RULES[config.system].parityRange) facts.push(t('compare.parity', { count }))
-
-  if (zfsEstimateTiB === null) return facts.join(' · ')
-  const estimate = t('field.spoken', { label: t('result.zfsEstimate'), value: tib(zfsEstimateTiB) })
-  return `${estimate}\n${facts.join(' · ')}`
+  const { t, tb } = words
+  return sideBySide([
+    failuresTolerated(words, result),
+    t('drawing.unused', { size: tb(result.unusedTB) }),
+    SYSTEM_RULES[config.system].parityRange && t('compare.parity', { count: result.failuresMin }),
+  ])
 }

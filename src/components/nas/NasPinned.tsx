@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
-import { nasReason } from '@/lib/i18n/phrases'
+import { nasCautions, nasReason } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
 import { calculatedNas } from '@/stores/nasStore'
@@ -15,6 +15,7 @@ export default function NasPinned(): ReactNode {
       result={result}
       reason={reason}
       name={TOPIC_NAMES[config.system]}
+      caution={nasCautions(words, config, result)}
       testID="nas-pinned"
     />
   )

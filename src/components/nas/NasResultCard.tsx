@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
-import { calculateNas, differenceFrom, drivesIn, realLimitOf, SYSTEM_RULES } from '@/engine'
+import { differenceFrom, drivesIn, realLimitOf, SYSTEM_RULES } from '@/engine'
 import { realLimitNote } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { useBaselineStore } from '@/stores/baselineStore'
@@ -18,7 +18,7 @@ export default function NasResultCard(): ReactNode {
   const { config, result } = useStore(calculatedNas)
   const baseline = useBaselineStore()
   const limit = realLimitOf(config)
-  const difference = baseline && differenceFrom(calculateNas(baseline.config), result)
+  const difference = baseline && differenceFrom(baseline.config, config)
 
   return (
     <NeverShorter until={JSON.stringify([config.system, drivesIn(config.bays), baseline?.savedAt])}>

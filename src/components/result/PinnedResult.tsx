@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import type { Result } from '@/engine'
-import { resultSummary } from '@/lib/i18n/phrases'
+import { resultSummary, sideBySide } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import AppText from '../ui/AppText'
 import Emphasis from '../ui/Emphasis'
@@ -11,21 +11,22 @@ interface Props {
   reason: string | null
   /** Comes before the figures. */
   name?: string
+  caution?: string
   testID: string
 }
 
-export default function PinnedResult({ result, reason, name, testID }: Props): ReactNode {
+export default function PinnedResult({ result, reason, name, caution, testID }: Props): ReactNode {
   const words = useWords()
-  const named = (text: string): string => (name ? `${name} · ${text}` : text)
   return (
     <AppText
       role="img"
-      aria-label={reason ?? named(resultSummary(words, result))}
+      aria-label={reason ?? sideBySide([name, resultSummary(words, result), caution])}
       testID={testID}
       kind="note"
       className={`text-center ${reason ? 'text-error' : ''}`}
     >
-      {reason ?? <Emphasis text={named(resultSummary(words, result, 'pinned'))} />}
+      {reason ?? <Emphasis text={sideBySide([name, resultSummary(words, result, 'pinned')])} />}
+      {!!caution && <AppText kind="strong" className="text-caution">{`\n${caution}`}</AppText>}
     </AppText>
   )
 }

@@ -2,6 +2,7 @@ import { SYSTEMS } from '../types'
 import type { NasConfig, NasResult, System } from '../types'
 import { toGB, toTB } from '../units'
 import { calculateNas } from './calculate'
+import { realLimitOf } from './realLimits'
 
 export interface Comparison {
   system: System
@@ -10,6 +11,8 @@ export interface Comparison {
 
 export interface Difference {
   usableTB: number
+  /** The same on the real product. */
+  realTB: number
   unusedTB: number
   failures: number
 }
@@ -21,10 +24,15 @@ export function compareSystems(config: NasConfig): Comparison[] {
   )
 }
 
-export function differenceFrom(baseline: NasResult, result: NasResult): Difference | null {
+export function differenceFrom(saved: NasConfig, config: NasConfig): Difference | null {
+  const [baseline, result] = [saved, config].map(calculateNas)
   if (!result.valid) return null
   return {
     usableTB: subtractTB(result.usableTB, baseline.usableTB),
+    realTB: subtractTB(
+      (realLimitOf(config) ?? result).usableTB,
+      (realLimitOf(saved) ?? baseline).usableTB,
+    ),
     unusedTB: subtractTB(result.unusedTB, baseline.unusedTB),
     failures: result.failuresMin - baseline.failuresMin,
   }

@@ -1,4 +1,4 @@
-import { keepsOtherDrives, parityOf } from '@/engine'
+import { keepsOtherDrives, parityOf, realLimitOf } from '@/engine'
 import type {
   ClassicConfig,
   ClassicError,
@@ -106,6 +106,24 @@ export function zfsListFigure({ t, tib }: Words, { openZfsTiB }: Result): string
   return openZfsTiB === null ? undefined : t('picker.inZfsList', { size: tib(openZfsTiB) })
 }
 
-export function cautionNames({ t }: Words, { warnings }: Result): string | undefined {
-  return warnings.map(({ code }) => t(`caution.${code}`)).join(' · ') || undefined
+export function cautionNames({ t }: Words, { warnings }: Result): string {
+  return sideBySide(warnings.map(({ code }) => t(`caution.${code}`)))
+}
+
+/** The real product's space where it is less than the formula's, or else the limit itself. */
+export function realLimitInBrief(words: Words, config: NasConfig, result: Result): string | null {
+  const limit = realLimitOf(config)
+  if (!limit) return null
+  return limit.usableTB < result.usableTB
+    ? words.t('realLimit.figure', { size: words.tb(limit.usableTB) })
+    : realLimitNote(words, limit)
+}
+
+/** What must be said wherever a NAS result is. */
+export function nasCautions(words: Words, config: NasConfig, result: Result): string {
+  return sideBySide([realLimitInBrief(words, config, result), cautionNames(words, result)])
+}
+
+export function sideBySide(facts: (string | false | null | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ')
 }

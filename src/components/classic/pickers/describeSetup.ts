@@ -1,5 +1,11 @@
 import { calculateClassic, nearestValid, speedOf, type ClassicConfig } from '@/engine'
-import { cautionNames, classicReason, failuresTolerated, zfsListFigure } from '@/lib/i18n/phrases'
+import {
+  cautionNames,
+  classicReason,
+  failuresTolerated,
+  sideBySide,
+  zfsListFigure,
+} from '@/lib/i18n/phrases'
 import type { Words } from '@/lib/i18n/words'
 import type { Choice } from '../../ui/sheet/option'
 
@@ -15,7 +21,7 @@ export function describeSetup(
 
   return {
     lead: zfsListFigure(words, result),
-    detail: [failuresTolerated(words, result), ...facts].join(' · '),
+    detail: sideBySide([failuresTolerated(words, result), ...facts]),
     caution: cautionNames(words, result),
     figure: tb(result.usableTB),
     note: t('picker.writes', {

@@ -9,7 +9,7 @@ import {
   type ClassicConfig,
   type Target,
 } from '@/engine'
-import { cautionNames } from '@/lib/i18n/phrases'
+import { cautionNames, sideBySide } from '@/lib/i18n/phrases'
 import type { Words } from '@/lib/i18n/words'
 import { TOPIC_NAMES } from '@/lib/topics/names'
 import type { Option } from '../../ui/sheet/option'
@@ -37,7 +37,7 @@ export function targetOption(
   return {
     value: setup,
     name: spares > 0 ? t('target.withSpares', { array, count: spares }) : array,
-    detail: facts.filter(Boolean).join(' · '),
+    detail: sideBySide(facts),
     caution: cautionNames(words, result),
     figure: unit === 'TiB' ? inTiB : inTB,
     note: unit === 'TiB' ? inTB : inTiB,
@@ -47,6 +47,5 @@ export function targetOption(
 
 /** What all the rows have in common. */
 export function targetKey({ t }: Words, { level }: ClassicConfig): string {
-  const name = TOPIC_NAMES[level]
-  return LEVEL_RULES[level].raidz ? `${name} · ${t('target.zfsKey')}` : name
+  return sideBySide([TOPIC_NAMES[level], LEVEL_RULES[level].raidz && t('target.zfsKey')])
 }

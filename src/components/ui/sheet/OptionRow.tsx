@@ -29,7 +29,7 @@ export default function OptionRow(props: Props): ReactNode {
         {name}
         {lead && <AppText kind="strong">{`\n${lead}`}</AppText>}
         {detail && <AppText kind="caption">{`\n${detail}`}</AppText>}
-        {caution && <AppText kind="caption" className="text-caution">{`\n${caution}`}</AppText>}
+        {!!caution && <AppText kind="caption" className="text-caution">{`\n${caution}`}</AppText>}
       </AppText>
       {chosen && <Icon name="tick" color="accent" />}
       {figure !== undefined && (
