@@ -2,18 +2,24 @@ import { useEffect, useState } from 'react'
 import type { KeyValueStorage } from '@/lib/storage/deviceStorage'
 import { baselineSchema, classicSchema, nasSchema, prefsSchema } from '@/lib/storage/schemas'
 import { storedRecord } from '@/lib/storage/storedRecord'
-import { useBaselineStore } from './baselineStore'
+import { offerBaselineBack, useBaselineStore } from './baselineStore'
 import { useClassicStore } from './classicStore'
 import { useNasStore } from './nasStore'
-import { recoverLanguage, usePrefsStore } from './prefsStore'
+import { usePrefsStore } from './prefsStore'
 
 /** Restores every store, then saves each change until the returned function is called. */
 export async function connectRecords(storage: KeyValueStorage): Promise<() => void> {
   const records = [
-    storedRecord(storage, 'v1/prefs', prefsSchema, usePrefsStore, recoverLanguage),
+    storedRecord(storage, 'v1/prefs', prefsSchema, usePrefsStore),
     storedRecord(storage, 'v1/classic', classicSchema, useClassicStore),
     storedRecord(storage, 'v1/nas', nasSchema, useNasStore),
-    storedRecord(storage, 'v1/baseline', baselineSchema.nullable(), useBaselineStore),
+    storedRecord(
+      storage,
+      'v1/baseline',
+      baselineSchema.nullable(),
+      useBaselineStore,
+      offerBaselineBack,
+    ),
   ]
   await Promise.all(records.map((record) => record.restore()))
 

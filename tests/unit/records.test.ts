@@ -3,6 +3,7 @@ import { changeClassic, calculatedClassic, useClassicStore } from '@/stores/clas
 import { changeNas, useNasStore } from '@/stores/nasStore'
 import { changePrefs, usePrefsStore } from '@/stores/prefsStore'
 import { connectRecords } from '@/stores/records'
+import { useUndoStore } from '@/stores/undoStore'
 import LATER_CLASSIC from '../fixtures/records-v1-classic.json'
 import RECORDS from '../fixtures/records-v1.json'
 import { nas, times } from '../support/configs'
@@ -175,5 +176,56 @@ describe('after a failed read of prefs', () => {
     changePrefs({ language: 'fr' })
     await settle()
     expect(storage.record('prefs').language).toBe('fr')
+  })
+})
+
+describe('after every first read has failed', () => {
+  const held = { ...RECORDS, nas: nas('SHR2', times(12, 16)), classic: LATER_CLASSIC['1.2.0'] }
+  let storage
+  beforeEach(async () => {
+    storage = memoryStorage(held)
+    storage.fails = (operation) => operation === 'get'
+    await launch(storage)
+    storage.fails = () => false
+  })
+
+  test('the changed fields win, and the rest come back', async () => {
+    changeNas({ system: 'UNRAID' })
+    changeClassic({ driveSizeTB: 20 })
+    await settle()
+    const merged = {
+      nas: { ...held.nas, system: 'UNRAID' },
+      classic: { ...held.classic, driveSizeTB: 20 },
+    }
+    expect(states()).toMatchObject(merged)
+    expect({ nas: storage.record('nas'), classic: storage.record('classic') }).toEqual(merged)
+  })
+
+  test('a field that was changed back to its default still wins', async () => {
+    changeClassic({ driveCount: 5 })
+    changeClassic({ driveCount: 4 })
+    await settle()
+    expect(storage.record('classic')).toEqual({ ...held.classic, driveCount: 4 })
+  })
+
+  test('Undo restores the baseline that a save found', async () => {
+    changeNas({ system: 'UNRAID' })
+    saveBaseline()
+    await settle()
+    expect(storage.record('baseline').config.system).toBe('UNRAID')
+    useUndoStore.getState().restore()
+    await settle()
+    expect([storage.record('baseline'), storage.record('nas').bays]).toEqual([
+      held.baseline,
+      held.nas.bays,
+    ])
+  })
+
+  test('nothing is written over a record that still cannot be read', async () => {
+    storage.fails = (operation) => operation === 'get'
+    changeNas({ system: 'UNRAID' })
+    saveBaseline()
+    await settle()
+    expect([storage.record('nas'), storage.record('baseline')]).toEqual([held.nas, held.baseline])
   })
 })

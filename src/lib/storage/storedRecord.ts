@@ -11,17 +11,18 @@ export interface StoredRecord {
   save(): void
 }
 
-export function storedRecord<T>(
+export function storedRecord<T extends object | null>(
   storage: KeyValueStorage,
   key: string,
   schema: z.ZodType<T>,
   store: StoreApi<T>,
-  /** After a failed read, takes what the user has not changed since from the stored record. */
-  recover?: (stored: T) => void,
+  /** Hears of a record that was read only after the user had changed it. */
+  onLateRead?: (stored: T) => void,
 ): StoredRecord {
   let unread = false
   let unsaved = false
   let writes = Promise.resolve()
+  const changed: Partial<T> = {}
 
   /** Throws if the storage fails. A record that is absent or corrupt gives the defaults. */
   async function read(): Promise<T> {
@@ -34,10 +35,17 @@ export function storedRecord<T>(
     }
   }
 
+  /** The fields that the user has changed win, and the rest come back. */
+  async function readAgain(): Promise<void> {
+    const stored = await read()
+    if (store.getState() !== null) store.setState({ ...stored, ...changed }, true)
+    onLateRead?.(stored)
+  }
+
   async function write(): Promise<void> {
     if (!unsaved) return
     try {
-      if (unread && recover) recover(await read())
+      if (unread) await readAgain()
       unsaved = false
       const value = store.getState()
       await (value === null ? storage.remove(key) : storage.set(key, JSON.stringify(value)))
@@ -52,7 +60,8 @@ export function storedRecord<T>(
       store.setState(await read().catch(store.getInitialState), true)
     },
     watch: (onChange) =>
-      store.subscribe(() => {
+      store.subscribe((now, before) => {
+        for (const field in now) if (now[field] !== before?.[field]) changed[field] = now[field]
         unsaved = true
         onChange()
       }),
