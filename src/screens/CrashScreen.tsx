@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import type { FallbackProps } from 'react-error-boundary'
 import { View } from 'react-native'
+import { confirmRemoval } from '@/components/nas/confirmRemoval'
 import Button from '@/components/ui/Button'
 import Notice from '@/components/ui/Notice'
 import Pane from '@/components/ui/panes/Pane'
@@ -9,12 +10,10 @@ import { useWords } from '@/lib/i18n/words'
 import { resetInputs } from '@/stores/records'
 
 export default function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
-  const { t } = useWords()
+  const words = useWords()
+  const { t } = words
   // The way out when the inputs themselves are what cannot be drawn.
-  const startAfresh = (): void => {
-    resetInputs()
-    resetErrorBoundary()
-  }
+  const startAfresh = (): void => resetInputs(confirmRemoval(words), resetErrorBoundary)
 
   return (
     <Screen>

@@ -59,7 +59,7 @@ export function stepParity(by: number): void {
 
 export type ConfirmRemoval = (drives: Drive[], onAccept: () => void) => void
 
-function onceConfirmed(dropped: Drive[], confirm: ConfirmRemoval, apply: () => void): void {
+export function onceConfirmed(dropped: Drive[], confirm: ConfirmRemoval, apply: () => void): void {
   if (dropped.length === 0) apply()
   else confirm(dropped, apply)
 }

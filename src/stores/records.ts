@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react'
+import { drivesIn } from '@/engine'
 import type { KeyValueStorage } from '@/lib/storage/deviceStorage'
 import { baselineSchema, classicSchema, nasSchema, prefsSchema } from '@/lib/storage/schemas'
 import { storedRecord } from '@/lib/storage/storedRecord'
 import { offerBaselineBack, useBaselineStore } from './baselineStore'
 import { useClassicStore } from './classicStore'
-import { useNasStore } from './nasStore'
+import { changeNas, onceConfirmed, useNasStore, type ConfirmRemoval } from './nasStore'
 import { usePrefsStore } from './prefsStore'
 
 /** Restores every store, then saves each change until the returned function is called. */
@@ -41,7 +42,10 @@ export function useStoredRecords(storage: KeyValueStorage): boolean {
 }
 
 /** Classic and NAS as on a first launch. The language and the baseline stay. */
-export function resetInputs(): void {
-  useClassicStore.setState(useClassicStore.getInitialState(), true)
-  useNasStore.setState(useNasStore.getInitialState(), true)
+export function resetInputs(confirm: ConfirmRemoval, onReset: () => void): void {
+  onceConfirmed(drivesIn(useNasStore.getState().bays), confirm, () => {
+    useClassicStore.setState(useClassicStore.getInitialState(), true)
+    changeNas(useNasStore.getInitialState())
+    onReset()
+  })
 }
