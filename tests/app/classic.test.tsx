@@ -60,7 +60,7 @@ test('RAID 6 on twelve drives of 8.909 TiB shows 89.09 TiB', async () => {
   await settle()
   expect([textOf('classic-size'), textOf('classic-tib')]).toEqual([
     '9.796 TB',
-    '89.09 TiB, as systems report it',
+    '89.09 TiB, as most systems count it',
   ])
 })
 

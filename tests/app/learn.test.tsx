@@ -45,7 +45,7 @@ test('Russian plurals are right on an engine with no plural rules of its own', (
 test('Learn opens with the language, then says that RAID is not a backup and explains its terms', async () => {
   await launch({ records })
   expect(textOf('pane-first')).toMatch(
-    /^Learn\|Language\|Device language\|The basics\|RAID is not a backup.*\|A stripe.*\|A mirror.*\|Parity.*\|A hot spare.*\|TB and TiB.*\|RAID levels\|RAID 0\|Striping, no redundancy\|/,
+    /^Learn\|Language\|Device language\|The basics\|RAID is not a backup.*\|A stripe.*\|A mirror.*\|Parity.*\|A rebuild.*\|A hot spare.*\|TB and TiB.*\|RAID levels\|RAID 0\|Striping, no redundancy\|/,
   )
 })
 
@@ -58,6 +58,17 @@ test('a sheet has each text under its own heading', async () => {
   await tap('back learn-RAID6')
   expect(textOf('ratings')).toMatch(
     /^Speed 2\/5\|Availability 4\/5\|Speed weighs.*200 MB\/s while the array is idle and 30 MB\/s/,
+  )
+})
+
+test("RAID-Z's sheet asks only for the smallest drives to be replaced, and steers virtual machines to mirrors", async () => {
+  await launch({ records })
+  await tap('learn-RAIDZ1')
+  expect(textOf('pane-first')).toMatch(
+    /\|Cons\|.*twice their size here; mirrors suit them better\|Typical uses/,
+  )
+  expect(textOf('info-method')).toMatch(
+    /each drive of its smallest size is replaced; the others can stay/,
   )
 })
 

@@ -109,7 +109,7 @@ describe('many bays take few taps', () => {
   test('a 24-bay Unraid of one size takes nine from a first launch, with a question before its drives go', async () => {
     const storage = await launch()
     await tap('tab-nas nas-system option-UNRAID nas-bays option-24 bay-0 fill-all option-18')
-    expect([alert.mock.lastCall[0], textOf('nas-usable')]).toEqual(['Remove 3 drives?', '16 TB'])
+    expect([alert.mock.lastCall[0], textOf('nas-usable')]).toEqual(['Replace 3 drives?', '16 TB'])
     await accept()
     expect([textOf('nas-usable'), sizesOf(storage.record('nas'))]).toEqual([
       '414 TB',

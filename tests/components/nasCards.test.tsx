@@ -29,7 +29,7 @@ describe('the result card', () => {
   test('adds the unused space', async () => {
     await showWith(nas('SYN_RAID5', [4, 4, 4, 10]), <NasResultCard />)
     expect(textOf(screen.root)).toBe(
-      'Usable|12 TB|Raw|22 TB|10.91 TiB, as systems report it|Efficiency|54.5%|Failures tolerated|1, any drive|Unused|6 TB',
+      'Usable|12 TB|Raw|22 TB|10.91 TiB, as most systems count it|Efficiency|54.5%|Failures tolerated|1, any drive|Unused|6 TB',
     )
   })
 

@@ -25,7 +25,7 @@ describe('the result card', () => {
   test('puts each figure under its own label', async () => {
     await show(card(classic('RAID60', 24, 18, 3)))
     expect(textOf(screen.root)).toBe(
-      'Usable|324 TB|Raw|432 TB|294.68 TiB, as systems report it|Efficiency|75%|Failures tolerated|2 to 6, depends on which drives',
+      'Usable|324 TB|Raw|432 TB|294.68 TiB, as most systems count it|Efficiency|75%|Failures tolerated|2 to 6, depends on which drives',
     )
     const figures = ['usable', 'raw', 'efficiency'].map((name) => textOf(`classic-${name}`))
     expect(figures).toEqual(['324 TB', '432 TB', '75%'])

@@ -136,3 +136,10 @@ test.each([
   await tap(failed)
   expect(textOf('array-outlook')).toBe(outlook)
 })
+
+test("lost groups are listed with the language's own mark", async () => {
+  await showStrip(classic('RAID10', 6))
+  await tap('drive-1 drive-2 drive-5 drive-6')
+  await show(strip(classic('RAID10', 6)), { device: 'zh-CN' })
+  expect(textOf('array-outlook')).toContain('1、3')
+})

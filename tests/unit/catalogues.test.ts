@@ -13,7 +13,7 @@ function flatten(node, path = '') {
 
 const marksIn = (text) => (text.match(/{{.*?}}|<\/?b>/g) ?? []).sort()
 const WORD_AFTER_AMOUNT =
-  /\{\{(?:size|oldSize|part|gain|change|usable|raw|most|min|max|bays|parity|width|drives|groups|rating|top|times|speed)\}\}(?:<\/b>)?\s(\p{L}+)/gu
+  /\{\{(?:size|oldSize|part|gain|change|usable|raw|most|min|max|bays|parity|width|drives|groups|rating|top|times|before|after)\}\}(?:<\/b>)?\s(\p{L}+)/gu
 const wordsAfterAmounts = (text) => [...text.matchAll(WORD_AFTER_AMOUNT)].map(([, word]) => word)
 const english = Object.fromEntries(flatten(CATALOGUES.en()))
 

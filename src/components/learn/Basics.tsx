@@ -4,7 +4,7 @@ import AppText from '../ui/AppText'
 import Card from '../ui/Card'
 import Emphasis from '../ui/Emphasis'
 
-const POINTS = ['backup', 'stripe', 'mirror', 'parity', 'spare', 'tib'] as const
+const POINTS = ['backup', 'stripe', 'mirror', 'parity', 'rebuild', 'spare', 'tib'] as const
 
 export default function Basics(): ReactNode {
   const { t } = useWords()

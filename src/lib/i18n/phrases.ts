@@ -60,7 +60,7 @@ export function arrayOutlook({ t }: Words, config: ClassicConfig, outcome: Failu
   }
   if (groups > 1)
     return t(lostGroups.length === 1 ? 'strip.groupLost' : 'strip.groupsLost', {
-      numbers: lostGroups.map((group) => group + 1).join(', '),
+      numbers: lostGroups.map((group) => group + 1).join(t('strip.listSeparator')),
     })
   return t(keepsOtherDrives(config, failures) ? 'strip.partlyLost' : 'strip.allLost')
 }

@@ -35,7 +35,7 @@ export default function BayPicker({ bays, index, onClose }: Props): ReactNode {
       }
       sizesTB={PRESET_SIZES_TB}
       sizeTB={bays[index].sizeTB}
-      onPick={(sizeTB) => fillBays(index, sizeTB, fill, confirmRemoval(words))}
+      onPick={(sizeTB) => fillBays(index, sizeTB, fill, confirmRemoval(words, 'replacement'))}
       onEmpty={fill === 'one' ? () => setBaySize(index, null) : undefined}
       onClose={onClose}
     />
