@@ -1,4 +1,4 @@
-import { LEVEL_RULES, type Level } from '@/engine'
+import { LEVEL_RULES, type Level, type System } from '@/engine'
 import type { Catalogue } from '@/locales'
 import type { Topic } from './names'
 
@@ -10,7 +10,7 @@ const CLASSIC_RAIDZ: MethodParagraph[] = ['raidzGroups', ...ZFS_FIGURES]
 const NAS_RAIDZ: MethodParagraph[] = ['raidzMixed', ...ZFS_FIGURES]
 
 /** What a system requires of an existing pool. Btrfs and SnapRAID take any drive. */
-export const GROWTH_RULES: Partial<Record<Topic, MethodParagraph>> = {
+export const GROWTH_RULES: Record<System, MethodParagraph | null> = {
   SHR: 'growShr',
   SHR2: 'growShr',
   SYN_RAID1: 'growSynology',
@@ -20,12 +20,11 @@ export const GROWTH_RULES: Partial<Record<Topic, MethodParagraph>> = {
   RAIDZ1: 'growRaidz',
   RAIDZ2: 'growRaidz',
   RAIDZ3: 'growRaidz',
+  SNAPRAID: null,
+  BTRFS_RAID1: null,
 }
 
-const METHODS: Partial<Record<Topic, MethodParagraph[]>> = {
-  Z1: CLASSIC_RAIDZ,
-  Z2: CLASSIC_RAIDZ,
-  Z3: CLASSIC_RAIDZ,
+const METHODS: Record<System, MethodParagraph[]> = {
   SHR: ['shr'],
   SHR2: ['shr2'],
   SYN_RAID1: ['synologyRaid1'],
@@ -41,7 +40,8 @@ const METHODS: Partial<Record<Topic, MethodParagraph[]>> = {
 
 /** The paragraphs of a sheet's "How it's calculated". */
 export function methodOf(topic: Topic): MethodParagraph[] {
-  return [METHODS[topic] ?? [], GROWTH_RULES[topic] ?? []].flat()
+  if (isLevel(topic)) return LEVEL_RULES[topic].raidz ? CLASSIC_RAIDZ : []
+  return METHODS[topic].concat(GROWTH_RULES[topic] ?? [])
 }
 
 /** RAID-Z reads the same on Classic and NAS; only its method differs. */
