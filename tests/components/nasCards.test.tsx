@@ -10,11 +10,13 @@ import UpgradeCard from '@/components/nas/UpgradeCard'
 import { PALETTES } from '@/lib/theme/palette'
 import { useBaselineStore } from '@/stores/baselineStore'
 import { useNasStore } from '@/stores/nasStore'
+import { forgetUndo } from '@/stores/undoStore'
 import { nas, sizesOf, times } from '../support/configs'
 import { byId, isShown, patternOf, show, spokenAs, tap, textOf } from '../support/screen'
 
 function showWith(config, element, baseline = null) {
   act(() => {
+    forgetUndo()
     useNasStore.setState(config, true)
     // A stale result, since the difference must be calculated afresh.
     useBaselineStore.setState(
@@ -49,7 +51,7 @@ test.each([
   [
     nas('SHR2', [4, 8, 8, 8]),
     '12 TB',
-    'DSM needs 4 drives in a layer, so it is likely to give only 8 TB in all.',
+    "Synology's SHR-2 uses extra space only where 4 drives have it, so it is likely to give only 8 TB in all.",
   ],
   [nas('SYN_RAID1', times(6, 4)), '4 TB', 'DSM allows RAID 1 on at most 4 drives.'],
   [
@@ -125,7 +127,7 @@ describe('the upgrade card', () => {
     ],
     [
       [2, 8, 12, 12],
-      'Replace the 2 TB drive in bay 1 with 12 TB to gain 12 TB of usable space.|On a real NAS, usable space is likely to go from 4 TB to 16 TB.|An upgrade',
+      'Replace the 2 TB drive in bay 1 with 12 TB to gain 12 TB of usable space.|A smaller drive of 8 TB gains as much.|On a real NAS, usable space is likely to go from 4 TB to 16 TB.|An upgrade',
     ],
   ])("gives one account of SHR-2 on %j, the real product's", async (sizes, account) => {
     await showWith(nas('SHR2', sizes), <UpgradeCard />)

@@ -173,7 +173,11 @@ test.each([
   ],
   [
     nas('SHR2', [2, 8, 12, 12]),
-    { bayIndex: 0, newSizeTB: 12, gainTB: 12, real: { beforeTB: 4, afterTB: 16 } },
+    { bayIndex: 0, newSizeTB: 12, gainTB: 12, real: { beforeTB: 4, afterTB: 16 }, enoughTB: 8 },
+  ],
+  [
+    nas('SHR2', [4, 8, 12, 12]),
+    { bayIndex: 0, newSizeTB: 12, gainTB: 8, real: { beforeTB: 8, afterTB: 16 }, enoughTB: 8 },
   ],
   // The formula sees no gain here, but DSM mirrors the four largest.
   [

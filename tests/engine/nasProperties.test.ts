@@ -131,8 +131,10 @@ describe.each(SYSTEMS)('%s', (system) => {
 
       if (advice?.newSizeTB) {
         expect(advice.gainTB).toBeGreaterThan(0)
-        for (const bought of [advice.newSizeTB, advice.enoughTB].filter(Boolean))
-          expect(gain(sizes.with(advice.bayIndex, bought))).toBeCloseTo(advice.gainTB, 8)
+        const gainsAsMuch = (bought) =>
+          Math.abs(gain(sizes.with(advice.bayIndex, bought)) - advice.gainTB) < 1e-9
+        expect(gainsAsMuch(advice.newSizeTB)).toBe(true)
+        expect(PRESET_SIZES_TB.find(gainsAsMuch)).toBe(advice.enoughTB ?? advice.newSizeTB)
       } else {
         const needed = sizes.map((_, bay) => bay + 1).find((count) => gain(replacing(count)) > 1e-9)
         expect(Math.max(...sizes.map((_, bay) => gain(sizes.with(bay, 30))))).toBeLessThan(1e-9)

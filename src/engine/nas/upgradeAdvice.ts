@@ -8,7 +8,7 @@ import { bestPurchase, findBiggestUpgrade, LARGEST_PRESET_TB } from './upgrade'
 
 /** Its gain is the real product's. */
 export interface Purchase extends Upgrade {
-  /** The real product's space, where the formula gains something else. */
+  /** The real product's space, where the formula tells another story. */
   real?: { beforeTB: number; afterTB: number }
   /** The smallest drive that gains as much there, if it is smaller. */
   enoughTB?: number
@@ -32,16 +32,11 @@ export function adviseOnUpgrade(config: NasConfig): UpgradeAdvice | null {
 
   const afterGB = realGBAfter(offer)
   const gainTB = toTB(afterGB - beforeGB)
-  if (offer === biggest && gainTB === biggest.gainTB) return offer
-  return {
-    ...offer,
-    gainTB,
-    real: { beforeTB: toTB(beforeGB), afterTB: toTB(afterGB) },
-    enoughTB: PRESET_SIZES_TB.find(
-      (newSizeTB) =>
-        newSizeTB < offer.newSizeTB && realGBAfter({ ...offer, newSizeTB }) === afterGB,
-    ),
-  }
+  const enoughTB = PRESET_SIZES_TB.find(
+    (newSizeTB) => newSizeTB < offer.newSizeTB && realGBAfter({ ...offer, newSizeTB }) === afterGB,
+  )
+  if (offer === biggest && gainTB === biggest.gainTB && !enoughTB) return offer
+  return { ...offer, gainTB, enoughTB, real: { beforeTB: toTB(beforeGB), afterTB: toTB(afterGB) } }
 }
 
 /** Replaces the smallest drive with the largest preset until the space grows. */

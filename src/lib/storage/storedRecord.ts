@@ -61,7 +61,7 @@ export function storedRecord<T extends object | null>(
     },
     watch: (onChange) =>
       store.subscribe((now, before) => {
-        for (const field in now) if (now[field] !== before?.[field]) changed[field] = now[field]
+        Object.assign(changed, changedFields(before, now))
         unsaved = true
         onChange()
       }),
@@ -70,4 +70,10 @@ export function storedRecord<T extends object | null>(
       if (unsaved) writes = writes.then(write)
     },
   }
+}
+
+function changedFields<T>(before: T, now: T): Partial<T> {
+  const fields: Partial<T> = {}
+  for (const field in now) if (now[field] !== before?.[field]) fields[field] = now[field]
+  return fields
 }
