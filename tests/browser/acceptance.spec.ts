@@ -1,6 +1,6 @@
 import { ACCEPTANCE, follow } from '../support/acceptance'
 import { appOn, expect, test } from './support/app'
-import { tour, TOUR_RECORDS } from './support/tour'
+import { tour, TOUR_RECORDS } from '../support/tour'
 
 for (const [name, steps] of Object.entries(ACCEPTANCE)) {
   test(name, async ({ app }) => {

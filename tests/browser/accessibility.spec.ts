@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright'
 import { expect, test } from './support/app'
-import { tour, TOUR_RECORDS } from './support/tour'
+import { tour, TOUR_RECORDS } from '../support/tour'
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']
 

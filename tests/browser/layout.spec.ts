@@ -2,7 +2,7 @@ import { LANGUAGES } from '@/lib/i18n/languages'
 import { nas } from '../support/configs'
 import { expect, test } from './support/app'
 import { layoutFaults } from './support/layoutFaults'
-import { tour, TOUR_RECORDS } from './support/tour'
+import { tour, TOUR_RECORDS } from '../support/tour'
 
 const SIZES = [
   [320, 640],

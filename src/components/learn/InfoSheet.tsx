@@ -32,7 +32,7 @@ export default function InfoSheet({ topic }: Props): ReactNode {
           level={topic}
           note={
             canRebuild(topic)
-              ? `${t('rating.weighs')} ${t('rating.rebuildSpeeds', REBUILD_MB_PER_SECOND)}`
+              ? `${t('rating.weighs')}\n${t('rating.rebuildSpeeds', REBUILD_MB_PER_SECOND)}`
               : t('rating.weighs')
           }
         />

@@ -35,6 +35,8 @@ export function appOn(page) {
   return {
     byId,
     aimAt,
+    sees: (testID) => byId(testID).isVisible(),
+    type: (testID, text) => byId(testID).fill(text),
     /** A space in a pattern also matches the no-break one before a unit. */
     expectText: (testID, text) =>
       expect(byId(testID)).toHaveText(

@@ -1,4 +1,4 @@
-import { classic, nas } from '../../support/configs'
+import { classic, nas } from './configs'
 
 const MIXED_SIZES = [30, 1, 8, null, 4, 18, 7.68]
 
@@ -18,15 +18,19 @@ const STOPS = [
   ['a groups picker with no split', 'classic-groups'],
   ['the drive picker', 'sheet-close classic-drives'],
   ['the groups picker', 'option-24 classic-groups'],
-  ['server sizes, and a refused one', 'option-3 classic-size sizes-server custom-size-apply'],
-  ['the spares picker', 'option-15.36 classic-spares'],
+  ['server sizes', 'option-3 classic-size sizes-server'],
+  ['a suggested size', 'custom-size=278.8GB'],
+  ['a refused size', 'custom-size=960 custom-size-apply'],
+  ['the spares picker', 'custom-size=15.36 custom-size-apply classic-spares'],
   ['spares and lost groups', 'option-2 drive-1 drive-2 drive-3 drive-9 drive-10 drive-11'],
   ['RAID 10 on 24 drives', 'classic-level option-RAID10 drive-1 odds-more'],
-  ['a wide RAID-Z', 'classic-level option-Z1 classic-groups option-1'],
-  ['the target', 'classic-target unit-TiB'],
+  ['a wide RAID-Z', 'classic-level option-Z1 classic-groups option-1 working-more?'],
+  ['a large rebuild', 'classic-size option-7.68'],
+  ['the target', 'classic-target target-headroom'],
+  ['a typed target', 'target-amount=100'],
   ['a refused target', 'target-amount=0'],
   ['a target out of reach', 'target-amount=2400'],
-  ["a level's info", 'sheet-close classic-info'],
+  ["a level's info", 'target-amount=100 target-4x61.44 classic-info'],
   ['NAS with advice', 'back tab-nas'],
   ["a bay's picker", 'nas-save bay-0'],
   ['the bay count picker', 'option-empty nas-bays'],
@@ -38,15 +42,20 @@ const STOPS = [
     "a real product's limit, and Undo",
     'nas-system option-UNRAID bay-0 fill-empty option-8 nas-save',
   ],
+  ['an upgrade that was tried', 'nas-upgrade'],
   ["a system's info", 'nas-info'],
   ['Learn', 'back tab-learn'],
   ['the language picker', 'learn-language'],
 ]
 
-export async function tour(app, atEachStop) {
-  for (const [name, taps] of STOPS) {
-    const [testID, text] = taps.split('=')
-    await (text ? app.byId(testID).fill(text) : app.tap(taps))
+/** `id=text` types, and `id?` taps a control that not every layout has. */
+export async function tour(user, atEachStop) {
+  for (const [name, steps] of STOPS) {
+    for (const step of steps.split(' ')) {
+      const [testID, text] = step.split(/[=?]/)
+      if (text) await user.type(testID, text)
+      else if (step === testID || (await user.sees(testID))) await user.tap(testID)
+    }
     await atEachStop(name)
   }
 }
