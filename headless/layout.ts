@@ -9,12 +9,14 @@ import {
   Overflow,
   PositionType,
   Wrap,
+  type MeasureFunction,
   type Node,
   type Yoga,
 } from 'yoga-layout/load'
+import { shallow } from 'zustand/vanilla/shallow'
 import type { Device } from './devices'
 import { setInLines, wordsOf } from './text'
-import { isDrawing, isInput, isModal, isText, type ShadowNode, type View } from './views'
+import { isDrawing, isInput, isModal, isText, type Box, type ShadowNode, type View } from './views'
 
 export const PIXELS_PER_POINT = 3
 
@@ -67,58 +69,71 @@ for (const side of [
 
 const toPixel = (points: number): number => Math.ceil(points * PIXELS_PER_POINT) / PIXELS_PER_POINT
 
-/** Lays a root out in the window as React Native does, with all of Yoga's errata. */
-export function layOut(yoga: Yoga, root: ShadowNode, device: Device): View {
+function measurer(node: ShadowNode, fontScale: number): MeasureFunction {
+  const oneLetter = { ...node, props: { ...node.props, text: '0' }, children: [] }
+  const words = wordsOf(isInput(node) ? oneLetter : node, fontScale)
+  const unwrapped = setInLines(words, Infinity)
+  return (room) => {
+    // The room is NaN where there is no limit.
+    if (!(unwrapped.width > room)) return { width: toPixel(unwrapped.width), height: toPixel(unwrapped.height) }
+    return { width: room, height: toPixel((node.props.numberOfLines === 1 ? unwrapped : setInLines(words, room)).height) }
+  }
+}
+
+interface Entry {
+  yoga: Node
+  node?: ShadowNode
+  children: Node[]
+  box?: Box
+}
+
+const partsOf = (node: ShadowNode): ShadowNode[] => (isText(node) || isInput(node) || isDrawing(node) ? [] : node.children)
+
+/** Lays trees out as React Native does: with all of Yoga's errata, and only where they changed. */
+export function layoutEngine(yoga: Yoga, device: Device): (root: ShadowNode) => View {
   const config = yoga.Config.create()
   config.setErrata(Errata.All)
   config.setPointScaleFactor(PIXELS_PER_POINT)
-  const boxesIn = (node: ShadowNode): ShadowNode[] =>
-    isText(node) || isInput(node) || isDrawing(node) || (isModal(node) && node !== root)
-      ? []
-      : node.children
+  const unstyled = yoga.Node.create(config)
+  const entries = new Map<number, Entry>()
 
-  function build(node: ShadowNode): Node {
-    const box = yoga.Node.create(config)
-    for (const prop in node.props) {
-      const style = STYLES[prop]
-      if (style) Reflect.apply(box[style[0] as keyof Node], box, style[1](node.props[prop]))
+  function update(node: ShadowNode): Node {
+    const entry = entries.get(node.tag) ?? { yoga: yoga.Node.create(config), children: [] }
+    if (entry.node === node) return entry.yoga
+    if (entry.node?.props !== node.props) {
+      entry.yoga.copyStyle(unstyled)
+      for (const [prop, value] of Object.entries(node.props)) {
+        const style = STYLES[prop]
+        if (style) Reflect.apply(entry.yoga[style[0] as keyof Node], entry.yoga, style[1](value))
+      }
     }
     if (isText(node) || isInput(node)) {
-      const filled = isInput(node)
-        ? { ...node, props: { ...node.props, text: '0' }, children: [] }
-        : node
-      const words = wordsOf(filled, device.fontScale)
-      box.setMeasureFunc((offered) => {
-        const room = Number.isNaN(offered) ? Infinity : offered
-        const { width, height, lines } = setInLines(
-          words,
-          node.props.numberOfLines === 1 ? Infinity : room,
-        )
-        return {
-          width: Math.min(
-            lines > 1 && setInLines(words, Infinity).lines < lines ? room : toPixel(width),
-            room,
-          ),
-          height: toPixel(height),
-        }
-      })
+      entry.yoga.setMeasureFunc(measurer(node, device.fontScale))
+      entry.yoga.markDirty()
     }
-    boxesIn(node).forEach((child, index) => box.insertChild(build(child), index))
-    return box
+    const children = partsOf(node).filter((child) => !isModal(child)).map(update)
+    if (!shallow(children, entry.children)) {
+      entry.children.forEach((child) => entry.yoga.removeChild(child))
+      children.forEach((child, index) => entry.yoga.insertChild(child, index))
+    }
+    entries.set(node.tag, { ...entry, node, children })
+    return entry.yoga
   }
 
-  function read(node: ShadowNode, box: Node, parent?: View): View {
-    if (isModal(node) && node !== root) return Object.assign(layOut(yoga, node, device), { parent })
-    const { left: x, top: y, width, height } = box.getComputedLayout()
-    const view: View = { ...node, node, parent, box: { x, y, width, height }, children: [] }
-    view.children = boxesIn(node).map((child, index) => read(child, box.getChild(index), view))
+  function read(node: ShadowNode, parent?: View, parentMoved = true): View {
+    const isRoot = !parent || isModal(node)
+    if (isRoot) update(node).calculateLayout(device.window.width, device.window.height)
+    const entry = entries.get(node.tag)!
+    const moved = (isRoot || parentMoved) && entry.yoga.hasNewLayout()
+    if (moved) {
+      const { left: x, top: y, width, height } = entry.yoga.getComputedLayout()
+      entry.box = { x, y, width, height }
+      entry.yoga.markLayoutSeen()
+    }
+    const view: View = { ...node, node, parent, box: entry.box!, children: [] }
+    view.children = partsOf(node).map((child) => read(child, view, moved))
     return view
   }
 
-  const tree = build(root)
-  tree.calculateLayout(device.window.width, device.window.height)
-  const view = read(root, tree)
-  tree.freeRecursive()
-  config.free()
-  return view
+  return (root) => read(root)
 }

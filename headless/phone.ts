@@ -4,6 +4,7 @@ import { loadYoga, type Yoga } from 'yoga-layout/load'
 import { Clock } from './clock'
 import { WINDOWS, type Device } from './devices'
 import { hostGlobals } from './globals'
+import { layoutEngine } from './layout'
 import { metricsOf } from './modules'
 import { Surface } from './surface'
 import type { ShadowNode, View } from './views'
@@ -31,7 +32,6 @@ export interface Launch extends Partial<Device> {
   timeoutMs?: number
 }
 
-const loadedYoga = loadYoga()
 const bundles = new Map<string, Script>()
 
 /** Boots a production bundle, in a realm of its own. */
@@ -41,7 +41,7 @@ export async function launch({
   timeoutMs,
   ...given
 }: Launch): Promise<Phone> {
-  const phone = new Phone(await loadedYoga, { ...USUAL_DEVICE, ...given }, timeoutMs)
+  const phone = new Phone(await loadYoga(), { ...USUAL_DEVICE, ...given }, timeoutMs)
   for (const [name, record] of Object.entries(records))
     phone.stored.set(`v1/${name}`, JSON.stringify(record))
 
@@ -81,7 +81,7 @@ export class Phone {
     readonly device: Device,
     private readonly timeout?: number,
   ) {
-    this.surface = new Surface(yoga, this.clock, device)
+    this.surface = new Surface(this.clock, layoutEngine(yoga, device))
   }
 
   boot(bundle: Script): void {

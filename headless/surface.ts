@@ -1,7 +1,4 @@
-import type { Yoga } from 'yoga-layout/load'
 import type { Clock } from './clock'
-import type { Device } from './devices'
-import { layOut } from './layout'
 import {
   drawnChildren,
   isModal,
@@ -23,14 +20,10 @@ export class Surface {
   /** What the last task left on the screen, by tag. */
   mounted = new Map<number, View>()
   private committed: ShadowNode[] = []
-  private laidOut?: { root: View; byTag: Map<number, View> }
+  private laidOut?: { top: View; byTag: Map<number, View> }
   private readonly offsets = new Map<number, number>()
 
-  constructor(
-    private readonly yoga: Yoga,
-    private readonly clock: Clock,
-    private readonly device: Device,
-  ) {}
+  constructor(private readonly clock: Clock, private readonly layOut: (root: ShadowNode) => View) {}
 
   commit(nodes = this.committed): void {
     this.committed = nodes
@@ -40,16 +33,15 @@ export class Surface {
   private get layout(): NonNullable<Surface['laidOut']> {
     if (this.laidOut) return this.laidOut
     const node = { tag: 1, name: 'Root', handle: null, props: {}, children: this.committed }
-    const root = layOut(this.yoga, node, this.device)
-    return (this.laidOut = {
-      root,
-      byTag: new Map(withDescendants(root).map((view) => [view.tag, view])),
-    })
+    const root = this.layOut(node)
+    const views = withDescendants(root)
+    const byTag = new Map(views.map((view) => [view.tag, view]))
+    return (this.laidOut = { top: views.find(isModal) ?? root, byTag })
   }
 
   /** The open sheet, or else the app. */
   get top(): View {
-    return [...this.layout.byTag.values()].find(isModal) ?? this.layout.root
+    return this.layout.top
   }
 
   emit({ handle, tag }: ShadowNode, type: string, event: object = {}, urgent = false): void {

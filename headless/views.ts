@@ -28,8 +28,10 @@ export const isModal = ({ name }: ShadowNode): boolean => name.includes('ModalHo
 export const isScroll = ({ name }: ShadowNode): boolean => name === 'RCTScrollView'
 export const isDrawing = ({ name }: ShadowNode): boolean => name.startsWith('RNSVGSvgView')
 
-export function withDescendants<Node extends { children: Node[] }>(node: Node): Node[] {
-  return [node, ...node.children.flatMap(withDescendants)]
+export function withDescendants<Node extends { children: Node[] }>(node: Node, all: Node[] = []): Node[] {
+  all.push(node)
+  for (const child of node.children) withDescendants(child, all)
+  return all
 }
 
 /** From the view itself up to its window. */
@@ -44,10 +46,12 @@ export function drawnChildren({ name, children }: View): View[] {
   )
 }
 
-export function inSight(view: View): View[] {
+export function inSight(view: View, all: View[] = []): View[] {
   const { opacity, overflow, height } = view.props
-  const hidden = opacity === 0 || (overflow === 'hidden' && height === 0)
-  return hidden ? [] : [view, ...drawnChildren(view).flatMap(inSight)]
+  if (opacity === 0 || (overflow === 'hidden' && height === 0)) return all
+  all.push(view)
+  for (const child of drawnChildren(view)) inSight(child, all)
+  return all
 }
 
 export function textIn({ node }: View): string {
