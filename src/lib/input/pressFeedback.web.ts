@@ -1,0 +1,2 @@
+/** A browser dims a pressed control by its class, with no redraw. */
+export function showPressed(): void {}
