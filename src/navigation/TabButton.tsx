@@ -29,7 +29,7 @@ export default function TabButton({ tab, active, onPick }: Props): ReactNode {
         className={`h-[3px] w-[18px] rounded-full ${active ? 'bg-accent' : 'bg-transparent'}`}
       />
       <Icon name={ICONS[tab]} color={active ? 'accent' : 'muted'} size={26} />
-      <AppText kind="caption" className={`text-center ${active ? 'text-accent' : 'text-muted'}`}>
+      <AppText kind="caption" color={active ? 'accent' : 'muted'} align="center">
         {t(`tab.${tab}`)}
       </AppText>
     </Touchable>

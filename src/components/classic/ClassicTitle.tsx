@@ -29,7 +29,7 @@ export default function ClassicTitle({ onTarget, onInfo }: Props): ReactNode {
       >
         <View className="flex-row items-center gap-1.5 rounded-full border border-border px-3 py-1.5">
           <Icon name="target" color="accent" size={18} />
-          <AppText kind="value" className="text-accent">
+          <AppText kind="value" color="accent">
             {t('target.open')}
           </AppText>
         </View>

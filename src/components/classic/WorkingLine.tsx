@@ -14,7 +14,7 @@ interface Props {
 function WorkingLine({ label, how, figure }: Props): ReactNode {
   return (
     <Spoken className="flex-row flex-wrap items-center justify-between gap-x-3">
-      <AppText kind="note" className="max-w-full text-ink">
+      <AppText kind="note" color="ink">
         {label}
       </AppText>
       <Figure className="ml-auto">{figure}</Figure>

@@ -31,7 +31,7 @@ export default function TopicList({ title, topics, shown, onOpen }: Props): Reac
             className="min-h-touch flex-row items-center gap-2 border-t border-border py-2"
           >
             <View className="flex-1">
-              <AppText kind="value" className={topic === shown ? 'text-accent' : ''}>
+              <AppText kind="value" color={topic === shown ? 'accent' : 'ink'}>
                 {TOPIC_NAMES[topic]}
               </AppText>
               <AppText kind="caption">{t(`topic.${sheetOf(topic)}.tagline`)}</AppText>

@@ -27,9 +27,7 @@ function BayField({ index, sizeTB, narrow, onOpen }: Props): ReactNode {
       className={`m-[0.6%] min-h-[46px] items-center justify-center rounded-field border px-1 ${narrow ? 'min-w-[18.7%]' : 'min-w-[23.7%]'} ${empty ? 'border-dashed border-muted' : 'border-solid border-border bg-field'}`}
     >
       <AppText kind="tiny">{narrow ? number : t('bay.name', { number })}</AppText>
-      <AppText kind={empty ? 'note' : 'value'} className="text-[14px]">
-        {size}
-      </AppText>
+      <AppText kind={empty ? 'note' : 'button'}>{size}</AppText>
     </Touchable>
   )
 }

@@ -27,7 +27,7 @@ function DriveBar({ number, driveTB, largestTB, segments, half }: Props): ReactN
 
   return (
     <View className={`flex-row gap-1 px-1.5 ${half ? 'w-1/2' : 'w-full pb-1.5'}`}>
-      <AppText aria-hidden kind="strong" className="min-w-[18px] text-[12px]">
+      <AppText aria-hidden kind="strong" className="min-w-[18px]">
         {number}
       </AppText>
       <View className="flex-1 flex-row flex-wrap items-start">

@@ -25,7 +25,7 @@ export default function DriveDrawing(): ReactNode {
   return (
     <Card testID="nas-drawing">
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <AppText role="heading" kind="section" className="max-w-full grow">
+        <AppText role="heading" kind="section" className="grow">
           {t('drawing.title')}
         </AppText>
         <RoleKey segments={segments} />

@@ -28,7 +28,7 @@ export default function NasResultCard(): ReactNode {
         </FigureRow>
         {difference && <BaselineChange difference={difference} />}
         {limit && (
-          <AppText testID="nas-limit" kind="strong" className="pt-1 text-caution">
+          <AppText testID="nas-limit" kind="strong" color="caution" className="pt-1">
             {realLimitNote(words, limit)}
           </AppText>
         )}

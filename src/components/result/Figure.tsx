@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react'
 import { NO_FIGURE, useWords } from '@/lib/i18n/words'
 import { useLargeText } from '@/lib/layout/useLargeText'
-import AppText, { type TextKind } from '../ui/AppText'
+import type { TextKind } from '@/lib/theme/typeScale'
+import AppText from '../ui/AppText'
 
 const SHRINK_TO_FIT = { numberOfLines: 1, adjustsFontSizeToFit: true }
 
@@ -17,7 +18,7 @@ interface Props {
 
 export default function Figure({
   kind = 'value',
-  className = '',
+  className,
   wraps,
   testID,
   children,
@@ -32,7 +33,7 @@ export default function Figure({
       aria-label={children ? undefined : t('result.none')}
       {...(largeText && !wraps && SHRINK_TO_FIT)}
       testID={testID}
-      className={`max-w-full ${className}`}
+      className={className}
     >
       {children || NO_FIGURE}
     </AppText>

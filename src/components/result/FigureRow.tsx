@@ -13,9 +13,7 @@ export default function FigureRow({ label, small, children }: Props): ReactNode 
     <Spoken
       className={`flex-row flex-wrap items-center justify-between ${small ? 'gap-x-1.5' : 'gap-x-3'}`}
     >
-      <AppText kind={small ? 'caption' : 'note'} className="max-w-full">
-        {label}
-      </AppText>
+      <AppText kind={small ? 'caption' : 'note'}>{label}</AppText>
       {children}
     </Spoken>
   )

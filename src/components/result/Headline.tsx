@@ -33,8 +33,8 @@ export default function Headline({ result, tab, raidz }: Props): ReactNode {
           <Spoken className="max-w-full grow">
             <AppText kind="caption">{t('result.usable')}</AppText>
             <Figure
-              kind="hero"
-              className={long ? 'py-[7px] text-[28px]' : ''}
+              kind={long ? 'longHero' : 'hero'}
+              className={long ? 'py-[7px]' : ''}
               testID={`${tab}-usable`}
             >
               {valid && (

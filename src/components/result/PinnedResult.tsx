@@ -23,10 +23,11 @@ export default function PinnedResult({ result, reason, name, caution, testID }: 
       aria-label={reason ?? sideBySide([name, resultSummary(words, result), caution])}
       testID={testID}
       kind="note"
-      className={`text-center ${reason ? 'text-error' : ''}`}
+      color={reason ? 'error' : undefined}
+      align="center"
     >
       {reason ?? <Emphasis text={sideBySide([name, resultSummary(words, result, 'pinned')])} />}
-      {!!caution && <AppText kind="strong" className="text-caution">{`\n${caution}`}</AppText>}
+      {!!caution && <AppText kind="strong" color="caution">{`\n${caution}`}</AppText>}
     </AppText>
   )
 }

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react'
 import AppText from './AppText'
 
 const TONES = {
-  good: 'bg-good-tint text-good',
-  caution: 'bg-caution-tint text-caution',
-  bad: 'bg-error-tint text-error',
-  neutral: 'bg-field text-secondary',
-}
+  good: { fill: 'bg-good-tint', color: 'good' },
+  caution: { fill: 'bg-caution-tint', color: 'caution' },
+  bad: { fill: 'bg-error-tint', color: 'error' },
+  neutral: { fill: 'bg-field', color: 'secondary' },
+} as const
 
 interface Props {
   text: string
@@ -19,7 +19,8 @@ export default function Badge({ text, tone, testID }: Props): ReactNode {
     <AppText
       testID={testID}
       kind="strong"
-      className={`max-w-full overflow-hidden rounded-md px-2 py-0.5 ${TONES[tone]}`}
+      color={TONES[tone].color}
+      className={`overflow-hidden rounded-md px-2 py-0.5 ${TONES[tone].fill}`}
     >
       {text}
     </AppText>

@@ -3,9 +3,9 @@ import AppText from './AppText'
 import Touchable from './Touchable'
 
 const KINDS = {
-  filled: { box: 'border-accent bg-accent', text: 'text-on-accent' },
-  outlined: { box: 'border-border bg-field', text: 'text-accent' },
-}
+  filled: { box: 'border-accent bg-accent', color: 'on-accent' },
+  outlined: { box: 'border-border bg-field', color: 'accent' },
+} as const
 
 interface Props {
   label: string
@@ -16,14 +16,14 @@ interface Props {
 }
 
 export default function Button({ label, kind = 'filled', ...pressable }: Props): ReactNode {
-  const { box, text } = KINDS[kind]
+  const { box, color } = KINDS[kind]
   const dimmed = pressable.disabled ? 'opacity-40' : ''
   return (
     <Touchable
       {...pressable}
       className={`min-h-[46px] max-w-full justify-center rounded-field border px-3 py-1.5 ${box} ${dimmed}`}
     >
-      <AppText kind="value" className={`text-center text-[14px] ${text}`}>
+      <AppText kind="button" color={color} align="center">
         {label}
       </AppText>
     </Touchable>

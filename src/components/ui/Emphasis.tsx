@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
-import AppText, { type TextKind } from './AppText'
+import type { TextKind } from '@/lib/theme/typeScale'
+import AppText from './AppText'
 
 interface Props {
   /** A whole translated sentence, with <b></b> around the one part that stands out. */

@@ -14,7 +14,7 @@ import target from '@/icons/target.svg'
 import tick from '@/icons/tick.svg'
 import up from '@/icons/up.svg'
 import warning from '@/icons/warning.svg'
-import type { Palette } from '@/lib/theme/palette'
+import type { Color } from '@/lib/theme/palette'
 import { usePalette } from '@/lib/theme/usePalette'
 
 const DRAWINGS = {
@@ -42,7 +42,7 @@ const RIGID = { flexShrink: 0 }
 
 interface Props {
   name: IconName
-  color: keyof Palette
+  color: Color
   size?: number
 }
 

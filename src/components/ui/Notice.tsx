@@ -5,10 +5,8 @@ import Card from './Card'
 import Icon from './Icon'
 import { PaneScrollContext } from './panes/paneScroll'
 
-const TITLE_COLORS = { caution: 'text-caution', error: 'text-error' }
-
 interface Props {
-  tone: keyof typeof TITLE_COLORS
+  tone: 'caution' | 'error'
   title: string
   body: string
   /** The name by which its pane can scroll to it. */
@@ -35,7 +33,7 @@ export default function Notice({
       <View className="gap-0.5">
         <View className="flex-row items-center gap-1.5">
           {tone === 'caution' && <Icon name="warning" color="caution" size={18} />}
-          <AppText role="heading" kind="value" className={`shrink ${TITLE_COLORS[tone]}`}>
+          <AppText role="heading" kind="value" color={tone} className="shrink">
             {title}
           </AppText>
         </View>

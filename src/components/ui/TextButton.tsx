@@ -15,7 +15,7 @@ export default function TextButton({ label, onPress, testID }: Props): ReactNode
       testID={testID}
       className="min-h-touch min-w-touch max-w-full items-end justify-center"
     >
-      <AppText kind="strong" className="text-accent">
+      <AppText kind="strong" color="accent">
         {label}
       </AppText>
     </Touchable>

@@ -1,5 +1,8 @@
 export const TWO_PANE_WIDTH = 700
 
+/** Below this, a phone's narrowest fields take smaller text. */
+export const ROOMY_WIDTH = 380
+
 /** React Native cannot see a hinge, so every wide window keeps this much clear at its centre. */
 export const GUTTER = 48
 

@@ -24,6 +24,7 @@ const light = {
 }
 
 export type Palette = typeof light
+export type Color = keyof Palette
 
 const dark: Palette = {
   page: '#121212',

@@ -1,7 +1,9 @@
-import { useTheme } from '@react-navigation/native'
+import { createContext, use } from 'react'
 import { PALETTES, type Palette } from './palette'
 
-/** For drawings and native props, which cannot take a class. */
+export const PaletteContext = createContext(PALETTES.light)
+
+/** For text, drawings and native props, which take no class for their colour. */
 export function usePalette(): Palette {
-  return useTheme().dark ? PALETTES.dark : PALETTES.light
+  return use(PaletteContext)
 }

@@ -51,7 +51,7 @@ function DriveTile({
       className={`${TILE} ${groupLost ? IN_A_LOST_GROUP : failed ? FAILED : ROLE_FRAMES[role]}`}
       style={spanStyle(span)}
     >
-      <AppText kind="strong" className={groupLost ? 'text-on-accent' : failed ? 'text-error' : ''}>
+      <AppText kind="strong" color={groupLost ? 'on-accent' : failed ? 'error' : 'ink'}>
         {failed ? '×' : paired ? group : number}
       </AppText>
       {!failed && !groupLost && <RoleFill role={role} />}

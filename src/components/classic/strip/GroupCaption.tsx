@@ -16,7 +16,8 @@ function GroupCaption({ group, lost, ...span }: Props): ReactNode {
     <AppText
       aria-hidden
       kind="caption"
-      className={`-mb-0.5 ${lost ? 'text-error line-through' : ''}`}
+      color={lost ? 'error' : undefined}
+      className={`-mb-0.5 ${lost ? 'line-through' : ''}`}
       style={spanStyle(span)}
     >
       {group === 'spares' ? t('working.spares') : t('strip.group', { number: group + 1 })}

@@ -19,9 +19,7 @@ function OddsRow({ failures, share, half }: Props): ReactNode {
       testID={`odds-${failures}`}
       className={`flex-row flex-wrap items-center justify-between gap-x-1 px-1.5 pb-2 web:min-w-min ${width}`}
     >
-      <AppText kind="caption" className="max-w-full">
-        {t('strip.failed', { count: failures })}
-      </AppText>
+      <AppText kind="caption">{t('strip.failed', { count: failures })}</AppText>
       <AppText kind="strong">{percent(share)}</AppText>
       <View className="absolute inset-x-1.5 bottom-0 h-1 rounded-full bg-border">
         <View

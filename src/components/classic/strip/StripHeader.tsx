@@ -49,7 +49,7 @@ export default function StripHeader({ drives, outcome }: Props): ReactNode {
               />
             </>
           ) : (
-            <AppText testID="array-status" kind="caption" className="max-w-full text-right">
+            <AppText testID="array-status" kind="caption" align="right">
               {t('strip.hint')}
             </AppText>
           )}

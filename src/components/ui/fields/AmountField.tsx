@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { TextInput, View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
 import { unitInUse, withoutUnit, type Entry, type Unit } from '@/lib/input/readAmount'
+import { TYPE_SCALE } from '@/lib/theme/typeScale'
 import AppText from '../AppText'
 import Segmented from './Segmented'
 
@@ -41,7 +42,8 @@ export default function AmountField(props: Props): ReactNode {
           selectTextOnFocus
           disableFullscreenUI
           testID={testID}
-          className={`type-section min-h-[46px] w-[24%] grow rounded-field border bg-field px-2.5 ${error ? 'border-error' : 'border-border'}`}
+          style={TYPE_SCALE.section}
+          className={`text-ink min-h-[46px] w-[24%] grow rounded-field border bg-field px-2.5 ${error ? 'border-error' : 'border-border'}`}
         />
         <Segmented<Unit>
           label={t('amount.unit')}
@@ -53,7 +55,7 @@ export default function AmountField(props: Props): ReactNode {
         {children}
       </View>
       {error && (
-        <AppText testID={`${testID}-error`} kind="note" className="text-error">
+        <AppText testID={`${testID}-error`} kind="note" color="error">
           {error}
         </AppText>
       )}

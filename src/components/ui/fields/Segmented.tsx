@@ -37,7 +37,7 @@ export default function Segmented<Value extends string>({
           testID={`${testID}-${value}`}
           className={`min-h-touch min-w-touch max-w-full grow justify-center px-2 ${value === chosen ? 'bg-data-tint' : 'bg-field'}`}
         >
-          <AppText kind="strong" className={`text-center ${value === chosen ? 'text-accent' : ''}`}>
+          <AppText kind="strong" color={value === chosen ? 'accent' : 'ink'} align="center">
             {name}
           </AppText>
         </Touchable>

@@ -1,7 +1,8 @@
 import { useRef, type ReactNode } from 'react'
-import type { View } from 'react-native'
+import { useWindowDimensions, type View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
 import type { OpenPicker } from '@/lib/input/usePicker'
+import { ROOMY_WIDTH } from '@/lib/layout/metrics'
 import AppText from '../AppText'
 import Icon, { type IconName } from '../Icon'
 import Touchable from '../Touchable'
@@ -20,6 +21,7 @@ interface Props<Picker> extends FieldProps {
 export default function SelectField<Picker>(props: Props<Picker>): ReactNode {
   const { label, share, value, icon, narrow, picker, onOpen, testID } = props
   const { t } = useWords()
+  const { width } = useWindowDimensions()
   const field = useRef<View>(null)
   return (
     <Field label={label} share={share}>
@@ -31,10 +33,7 @@ export default function SelectField<Picker>(props: Props<Picker>): ReactNode {
         className={`min-h-[46px] flex-row items-center rounded-field border border-border bg-field ${narrow ? 'pl-1.5 pr-0.5 roomy:pl-2.5 roomy:pr-1.5' : 'gap-2 pl-3 pr-2'}`}
       >
         {icon && <Icon name={icon} color="accent" />}
-        <AppText
-          kind="value"
-          className={`shrink grow ${narrow ? 'text-[13px] roomy:text-[15px]' : ''}`}
-        >
+        <AppText kind={narrow && width < ROOMY_WIDTH ? 'strong' : 'value'} className="shrink grow">
           {value}
         </AppText>
         <Icon name="down" color="secondary" size={narrow ? 16 : 20} />

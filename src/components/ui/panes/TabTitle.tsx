@@ -19,7 +19,7 @@ export default function TabTitle({ tab, topic, onInfo, children }: Props): React
   const { t } = useWords()
   return (
     <View className="-mb-1 -mr-2 mt-2 min-h-touch flex-row flex-wrap content-center items-center justify-end gap-x-1 wide:mr-0">
-      <AppText role="heading" kind="title" className="max-w-full grow">
+      <AppText role="heading" kind="title" className="grow">
         {t(`tab.${tab}`)}
       </AppText>
       {children}

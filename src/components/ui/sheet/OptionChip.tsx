@@ -19,7 +19,7 @@ export default function OptionChip(props: Props): ReactNode {
   const box = chosen
     ? 'border-accent bg-accent'
     : `border-border ${figure === null ? 'bg-card' : 'bg-field'}`
-  const color = chosen ? 'text-on-accent' : figure === null ? 'text-muted' : ''
+  const color = chosen ? 'on-accent' : figure === null ? 'muted' : undefined
   return (
     <Touchable
       {...choiceState(chosen)}
@@ -29,11 +29,11 @@ export default function OptionChip(props: Props): ReactNode {
       testID={testID}
       className={`m-[0.6%] min-h-[46px] items-center justify-center rounded-field border ${WIDTHS[columns]} ${box}`}
     >
-      <AppText kind="value" className={`px-0.5 text-[13px] roomy:text-[15px] ${color}`}>
+      <AppText kind="button" color={color}>
         {name}
       </AppText>
       {figure !== undefined && (
-        <AppText kind="tiny" className={color}>
+        <AppText kind="tiny" color={color}>
           {figure ?? NO_FIGURE}
         </AppText>
       )}

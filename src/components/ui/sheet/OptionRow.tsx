@@ -15,8 +15,8 @@ interface Props extends OptionProps {
 export default function OptionRow(props: Props): ReactNode {
   const { name, lead, detail, caution, figure, note, chosen, framed, onPress, onLayout, testID } =
     props
-  const nameWidth = useLargeText() ? 'min-w-full' : 'min-w-[45%] web:min-w-min'
-  const color = chosen ? 'text-accent' : figure === null ? 'text-muted' : ''
+  const nameStyle = { flexGrow: 1, flexBasis: useLargeText() ? '100%' : '45%' } as const
+  const color = chosen ? 'accent' : figure === null ? 'muted' : undefined
   return (
     <Touchable
       {...choiceState(chosen)}
@@ -25,19 +25,15 @@ export default function OptionRow(props: Props): ReactNode {
       testID={testID}
       className={`min-h-[46px] flex-row flex-wrap content-center items-center justify-end gap-x-2 border-border ${framed ? 'grow rounded-card border bg-card px-3.5 py-2.5' : 'border-t py-1.5'}`}
     >
-      <AppText kind="value" className={`flex-1 ${nameWidth} ${color}`}>
+      <AppText kind="value" color={color} style={nameStyle}>
         {name}
         {lead && <AppText kind="strong">{`\n${lead}`}</AppText>}
         {detail && <AppText kind="caption">{`\n${detail}`}</AppText>}
-        {!!caution && <AppText kind="caption" className="text-caution">{`\n${caution}`}</AppText>}
+        {!!caution && <AppText kind="caption" color="caution">{`\n${caution}`}</AppText>}
       </AppText>
       {chosen && <Icon name="tick" color="accent" />}
       {figure !== undefined && (
-        <AppText
-          aria-hidden={figure === null}
-          kind="value"
-          className={`max-w-full text-right ${color}`}
-        >
+        <AppText aria-hidden={figure === null} kind="value" color={color} align="right">
           {figure ?? NO_FIGURE}
           {note && <AppText kind="caption">{`\n${note}`}</AppText>}
         </AppText>

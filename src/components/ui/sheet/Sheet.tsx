@@ -89,14 +89,8 @@ export default function Sheet({ title, subtitle, slide, children }: Props): Reac
                   tabIndex={-1}
                   className="flex-1 flex-row flex-wrap items-center gap-x-3 py-1 outline-none"
                 >
-                  <AppText kind="section" className="max-w-full">
-                    {title}
-                  </AppText>
-                  {subtitle && (
-                    <AppText kind="note" className="max-w-full">
-                      {subtitle}
-                    </AppText>
-                  )}
+                  <AppText kind="section">{title}</AppText>
+                  {subtitle && <AppText kind="note">{subtitle}</AppText>}
                 </Spoken>
                 <IconButton
                   icon="cross"

@@ -21,7 +21,7 @@ export default function SizeSuggestion({ sizeTB, onPick }: Props): ReactNode {
       testID="size-suggestion"
       className="mt-2 min-h-touch justify-center rounded-field border border-accent bg-field px-2.5 py-1"
     >
-      <AppText kind="value" className="text-accent">
+      <AppText kind="value" color="accent">
         {t('size.useMeant', { size })}
       </AppText>
       <AppText kind="caption">{reason}</AppText>
