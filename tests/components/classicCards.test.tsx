@@ -12,7 +12,7 @@ import { isShown, show, spokenAs, tap, textOf } from '../support/screen'
 const use = (config) => act(() => useClassicStore.setState(config, true))
 
 describe('speed and rebuild', () => {
-  const showSpeed = (config) => show(<SpeedCard config={config} geometry={geometryOf(config)} />)
+  const showSpeed = (config) => show(<SpeedCard {...config} {...geometryOf(config)} />)
 
   test('stand under their ratings, labelled as theory', async () => {
     await showSpeed(classic('RAID60', 24, 18, 3))

@@ -13,6 +13,7 @@ import DriveStrip from './strip/DriveStrip'
 
 export default function ClassicResults(): ReactNode {
   const { config, result, drawn } = useStore(calculatedClassic)
+  const { groups, width, tolerance } = drawn.geometry
 
   return (
     <>
@@ -29,7 +30,13 @@ export default function ClassicResults(): ReactNode {
           geometry={drawn.geometry}
           segments={drawn.result.segments}
         />
-        <SpeedCard config={drawn.config} geometry={drawn.geometry} />
+        <SpeedCard
+          level={config.level}
+          driveSizeTB={config.driveSizeTB}
+          groups={groups}
+          width={width}
+          tolerance={tolerance}
+        />
       </Stowable>
       {result.warnings.map((warning) =>
         warning.code === 'WIDE_RAIDZ' ? (
@@ -37,7 +44,7 @@ export default function ClassicResults(): ReactNode {
             {warning.fixAction && <RegroupButton setup={warning.fixAction} />}
           </WideRaidzNotice>
         ) : (
-          <RebuildNotice key="rebuild" risk={warning} groupCount={drawn.geometry.groups} />
+          <RebuildNotice key="rebuild" risk={warning} groupCount={groups} />
         ),
       )}
     </>

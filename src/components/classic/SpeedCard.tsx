@@ -1,24 +1,24 @@
 import type { ReactNode } from 'react'
 import { rebuildOf, speedOf } from '@/engine'
-import type { ClassicConfig, Geometry } from '@/engine'
+import type { Geometry, Level } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import RatingsCard from '../result/RatingsCard'
 import AppText from '../ui/AppText'
 import SpeedRow from './SpeedRow'
 
-interface Props {
-  config: ClassicConfig
-  geometry: Geometry
+interface Props extends Geometry {
+  level: Level
+  driveSizeTB: number
 }
 
-export default function SpeedCard({ config, geometry }: Props): ReactNode {
+export default function SpeedCard({ level, driveSizeTB, ...geometry }: Props): ReactNode {
   const { t, tb, times, duration } = useWords()
-  const { reads, writes, sequential } = speedOf(config.level, geometry)
-  const rebuild = rebuildOf(config, geometry)
+  const { reads, writes, sequential } = speedOf(level, geometry)
+  const rebuild = rebuildOf({ level, driveSizeTB }, geometry)
 
   return (
     <RatingsCard
-      level={config.level}
+      level={level}
       underSpeed={
         <>
           <SpeedRow label={t('speed.reads')} figure={times(reads)} testID="classic-reads" />

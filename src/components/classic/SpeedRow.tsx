@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react'
-import Figure from '../result/Figure'
 import FigureRow from '../result/FigureRow'
+import AppText from '../ui/AppText'
 
 interface Props {
   label: string
@@ -11,9 +11,9 @@ interface Props {
 function SpeedRow({ label, figure, testID }: Props): ReactNode {
   return (
     <FigureRow label={label} small>
-      <Figure kind="strong" testID={testID}>
+      <AppText kind="strong" testID={testID}>
         {figure}
-      </Figure>
+      </AppText>
     </FigureRow>
   )
 }

@@ -1,5 +1,5 @@
 import { memo, useRef, type ReactNode } from 'react'
-import { type View } from 'react-native'
+import type { View, ViewStyle } from 'react-native'
 import type { Bay } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
 import type { OpenPicker } from '@/lib/input/usePicker'
@@ -8,10 +8,11 @@ import Touchable from '../ui/Touchable'
 
 interface Props extends Bay {
   narrow: boolean
+  cell: ViewStyle
   onOpen: OpenPicker<number>
 }
 
-function BayField({ index, sizeTB, narrow, onOpen }: Props): ReactNode {
+function BayField({ index, sizeTB, narrow, cell, onOpen }: Props): ReactNode {
   const { t, driveSize } = useWords()
   const field = useRef<View>(null)
   const number = index + 1
@@ -24,7 +25,8 @@ function BayField({ index, sizeTB, narrow, onOpen }: Props): ReactNode {
       aria-label={t('bay.holding', { number, size })}
       onPress={() => onOpen(index, field)}
       testID={`bay-${index}`}
-      className={`m-[0.6%] min-h-[46px] items-center justify-center rounded-field border px-1 ${narrow ? 'min-w-[18.7%]' : 'min-w-[23.7%]'} ${empty ? 'border-dashed border-muted' : 'border-solid border-border bg-field'}`}
+      style={cell}
+      className={empty ? 'border-dashed border-muted' : 'border-solid border-border bg-field'}
     >
       <AppText kind="tiny">{narrow ? number : t('bay.name', { number })}</AppText>
       <AppText kind={empty ? 'note' : 'button'}>{size}</AppText>

@@ -2,9 +2,12 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
 import type { OpenPicker } from '@/lib/input/usePicker'
+import { CARD_INSET } from '@/lib/layout/metrics'
+import { longestOf } from '@/lib/layout/textWidth'
 import { usePanes } from '@/lib/layout/usePanes'
 import { useNasStore } from '@/stores/nasStore'
 import Card from '../ui/Card'
+import { useCellStyle } from '../ui/useCellStyle'
 import BayField from './BayField'
 import type { NasPickerName } from './NasPicker'
 
@@ -16,16 +19,27 @@ interface Props {
 }
 
 export default function BayGrid({ onOpen }: Props): ReactNode {
-  const { t } = useWords()
+  const { t, driveSize } = useWords()
   const bays = useNasStore((config) => config.bays)
-  const roomy = usePanes().resultsWidth >= FIVE_COLUMN_WIDTH
-  const narrow = roomy && bays.length > MOST_IN_FOUR_COLUMNS
+  const { resultsWidth } = usePanes()
+  const narrow = resultsWidth >= FIVE_COLUMN_WIDTH && bays.length > MOST_IN_FOUR_COLUMNS
+  const longest = longestOf(
+    bays.map(({ sizeTB }) => (sizeTB === null ? t('bay.empty') : driveSize(sizeTB))),
+  )
+  const cell = useCellStyle(longest, narrow ? 5 : 4, resultsWidth - 2 * CARD_INSET)
 
   return (
     <Card title={t('field.drives')}>
       <View className="-mx-0.5 flex-row flex-wrap">
         {bays.map(({ index, sizeTB }) => (
-          <BayField key={index} index={index} sizeTB={sizeTB} narrow={narrow} onOpen={onOpen} />
+          <BayField
+            key={index}
+            index={index}
+            sizeTB={sizeTB}
+            narrow={narrow}
+            cell={cell}
+            onOpen={onOpen}
+          />
         ))}
       </View>
     </Card>

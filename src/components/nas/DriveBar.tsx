@@ -3,12 +3,14 @@ import { View } from 'react-native'
 import { shallow } from 'zustand/shallow'
 import type { Segment } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import RoleFill, { ROLE_FRAMES } from '../result/RoleFill'
+import { usePalette } from '@/lib/theme/usePalette'
+import RoleFill, { roleFrame } from '../result/RoleFill'
 import AppText from '../ui/AppText'
 import Spoken from '../ui/Spoken'
 
 /** In percent. Short of 100, so that neither rounding nor a sliver's border wraps the bar. */
 const FULL_WIDTH = 98
+const SEGMENT = { overflow: 'hidden', borderRadius: 2, borderWidth: 1 } as const
 
 interface Props {
   number: number
@@ -21,6 +23,7 @@ interface Props {
 
 function DriveBar({ number, driveTB, largestTB, segments, half }: Props): ReactNode {
   const { t, tb, driveSize } = useWords()
+  const palette = usePalette()
   const caption = segments
     .map(({ role, sizeTB }) => t(`drawing.${role}`, { size: tb(sizeTB) }))
     .join(' · ')
@@ -41,8 +44,12 @@ function DriveBar({ number, driveTB, largestTB, segments, half }: Props): ReactN
               role: t(`role.${role}`),
               part: tb(sizeTB),
             })}
-            className={`overflow-hidden rounded-sm border ${half ? 'h-2.5' : 'h-3'} ${ROLE_FRAMES[role]}`}
-            style={{ width: `${(sizeTB / largestTB) * FULL_WIDTH}%` }}
+            style={{
+              ...SEGMENT,
+              ...roleFrame(palette, role),
+              height: half ? 10 : 12,
+              width: `${(sizeTB / largestTB) * FULL_WIDTH}%`,
+            }}
           >
             <RoleFill role={role} />
           </Spoken>

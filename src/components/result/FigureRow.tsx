@@ -1,6 +1,15 @@
 import type { ReactNode } from 'react'
+import type { ViewStyle } from 'react-native'
 import AppText from '../ui/AppText'
 import Spoken from '../ui/Spoken'
+
+const ROW: ViewStyle = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+  columnGap: 6,
+}
 
 interface Props {
   label: string
@@ -10,9 +19,7 @@ interface Props {
 
 export default function FigureRow({ label, small, children }: Props): ReactNode {
   return (
-    <Spoken
-      className={`flex-row flex-wrap items-center justify-between ${small ? 'gap-x-1.5' : 'gap-x-3'}`}
-    >
+    <Spoken style={ROW}>
       <AppText kind={small ? 'caption' : 'note'}>{label}</AppText>
       {children}
     </Spoken>

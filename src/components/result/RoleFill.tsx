@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { View, type ViewStyle } from 'react-native'
 import Svg, { Line } from 'react-native-svg'
 import type { Role } from '@/engine'
+import type { Palette } from '@/lib/theme/palette'
 import { usePalette } from '@/lib/theme/usePalette'
 
 const HEIGHT = 10
@@ -24,7 +25,13 @@ interface Props {
 /** A band along the foot of its parent: solid, dots, upright stripes or a diagonal hatch. */
 export default function RoleFill({ role }: Props): ReactNode {
   const palette = usePalette()
-  if (role === 'data') return <View className="absolute inset-x-0 bottom-0 h-2.5 bg-data" />
+  if (role === 'data')
+    return (
+      <View
+        cssInterop={false}
+        style={{ ...ALONG_THE_FOOT, right: 0, height: HEIGHT, backgroundColor: palette.data }}
+      />
+    )
 
   return (
     <Svg aria-hidden width="100%" height={HEIGHT} style={ALONG_THE_FOOT}>
@@ -33,10 +40,8 @@ export default function RoleFill({ role }: Props): ReactNode {
   )
 }
 
-// Solid by name: on Android, a border that was dashed stays so when its style is only unset.
-export const ROLE_FRAMES: Record<Role, string> = {
-  data: 'border-solid border-data bg-data-tint',
-  parity: 'border-solid border-parity bg-parity-tint',
-  mirror: 'border-solid border-mirror bg-mirror-tint',
-  unused: 'border-solid border-muted bg-field',
+export function roleFrame(palette: Palette, role: Role): ViewStyle {
+  return role === 'unused'
+    ? { borderColor: palette.muted, backgroundColor: palette.field }
+    : { borderColor: palette[role], backgroundColor: palette[`${role}-tint`] }
 }

@@ -9,5 +9,12 @@ interface Props extends ViewProps {
 /** A view that a screen reader reads as one item, in the app's language and not the device's. */
 export default function Spoken(props: Props): ReactNode {
   const { language } = useWords()
-  return <View accessible accessibilityLanguage={language} {...props} />
+  return (
+    <View
+      cssInterop={props.className !== undefined}
+      accessible
+      accessibilityLanguage={language}
+      {...props}
+    />
+  )
 }

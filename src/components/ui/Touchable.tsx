@@ -15,7 +15,6 @@ interface Props extends PressableProps {
 export default function Touchable({
   onPress,
   repeatable = false,
-  className,
   onPressOut,
   ref,
   ...pressable
@@ -29,6 +28,7 @@ export default function Touchable({
 
   return (
     <Pressable
+      cssInterop={pressable.className !== undefined}
       ref={control}
       role="button"
       accessibilityLanguage={language}
@@ -43,7 +43,6 @@ export default function Touchable({
       onPress={press}
       // Without this, VoiceOver presses by faking a touch, which could pass for a double tap.
       onAccessibilityTap={pressable.disabled ? undefined : () => press()}
-      className={`web:active:opacity-60 ${className}`}
       {...pressable}
     />
   )

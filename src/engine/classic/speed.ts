@@ -13,6 +13,8 @@ export interface Speed {
   sequential: number
 }
 
+type Drives = Pick<ClassicConfig, 'level' | 'driveSizeTB'>
+
 export interface Rebuild {
   idleSeconds: number
   busySeconds: number
@@ -35,7 +37,7 @@ export function speedOf(level: Level, geometry: Geometry): Speed {
 }
 
 /** Of one full drive. */
-export function rebuildOf(config: ClassicConfig, geometry: Geometry): Rebuild | null {
+export function rebuildOf(config: Drives, geometry: Geometry): Rebuild | null {
   if (!canRebuild(config.level)) return null
   const driveMB = toGB(config.driveSizeTB) * 1000
   return {
@@ -45,7 +47,7 @@ export function rebuildOf(config: ClassicConfig, geometry: Geometry): Rebuild | 
   }
 }
 
-export function rebuildReadTB({ level, driveSizeTB }: ClassicConfig, { width }: Geometry): number {
+export function rebuildReadTB({ level, driveSizeTB }: Drives, { width }: Geometry): number {
   const drivesRead = LEVEL_RULES[level].redundancy === 'mirror' ? 1 : width - 1
   return toTB(drivesRead * toGB(driveSizeTB))
 }

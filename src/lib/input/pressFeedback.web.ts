@@ -1,2 +1,3 @@
-/** A browser dims a pressed control by its class, with no redraw. */
-export function showPressed(): void {}
+export function showPressed(control: HTMLElement | null, pressed: boolean): void {
+  control?.style.setProperty('opacity', pressed ? '0.6' : '1')
+}

@@ -7,6 +7,7 @@ export const ROOMY_WIDTH = 380
 export const GUTTER = 48
 
 export const SIDE_MARGIN = 16
+export const TOUCH_SIZE = 44
 
 /** A card's padding and border, on one side. */
 export const CARD_INSET = 15

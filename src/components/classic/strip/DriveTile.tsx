@@ -1,17 +1,26 @@
 import { memo, type ReactNode } from 'react'
+import type { ViewStyle } from 'react-native'
 import type { Segment } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
+import { TOUCH_SIZE } from '@/lib/layout/metrics'
+import { usePalette } from '@/lib/theme/usePalette'
 import { toggleDrive, useFailedDrivesStore } from '@/stores/failedDrivesStore'
-import RoleFill, { ROLE_FRAMES } from '../../result/RoleFill'
+import RoleFill, { roleFrame } from '../../result/RoleFill'
 import AppText from '../../ui/AppText'
 import Touchable from '../../ui/Touchable'
 import { spanStyle, type Span } from './stripLayout'
 
-export const TILE =
-  'min-h-touch items-center justify-center overflow-hidden rounded-md border pb-2.5'
-
-const FAILED = 'border-dashed border-error bg-error-tint'
-const IN_A_LOST_GROUP = 'border-solid border-error bg-error'
+export const TILE: ViewStyle = {
+  minHeight: TOUCH_SIZE,
+  alignItems: 'center',
+  justifyContent: 'center',
+  overflow: 'hidden',
+  paddingBottom: 10,
+  borderRadius: 6,
+  borderWidth: 1,
+  // By name: on Android, a border that was dashed stays so when its style is only unset.
+  borderStyle: 'solid',
+}
 
 interface Props extends Segment, Span {
   /** Counted from 0 across groups. */
@@ -24,18 +33,20 @@ interface Props extends Segment, Span {
   groupLost: boolean
 }
 
-function DriveTile({
-  role,
-  sizeTB,
-  drive,
-  number,
-  group,
-  paired,
-  groupLost,
-  ...span
-}: Props): ReactNode {
+function DriveTile(props: Props): ReactNode {
+  const { role, sizeTB, drive, number, group, paired, groupLost, width, indent, grows } = props
   const { t, driveSize } = useWords()
+  const palette = usePalette()
   const failed = useFailedDrivesStore((drives) => drives.includes(drive))
+  const frame: ViewStyle = groupLost
+    ? { borderColor: palette.error, backgroundColor: palette.error }
+    : failed
+      ? {
+          borderColor: palette.error,
+          backgroundColor: palette['error-tint'],
+          borderStyle: 'dashed',
+        }
+      : roleFrame(palette, role)
   const facts = { number, group, size: driveSize(sizeTB), role: t(`role.${role}`) }
   const spoken = groupLost ? 'spokenInLostGroup' : group ? 'spokenInGroup' : 'spoken'
 
@@ -48,8 +59,7 @@ function DriveTile({
       accessibilityHint={t('drive.hint')}
       onPress={() => toggleDrive(drive)}
       testID={`drive-${drive + 1}`}
-      className={`${TILE} ${groupLost ? IN_A_LOST_GROUP : failed ? FAILED : ROLE_FRAMES[role]}`}
-      style={spanStyle(span)}
+      style={{ ...TILE, ...frame, ...spanStyle({ width, indent, grows }) }}
     >
       <AppText kind="strong" color={groupLost ? 'on-accent' : failed ? 'error' : 'ink'}>
         {failed ? '×' : paired ? group : number}

@@ -17,8 +17,11 @@ function GroupCaption({ group, lost, ...span }: Props): ReactNode {
       aria-hidden
       kind="caption"
       color={lost ? 'error' : undefined}
-      className={`-mb-0.5 ${lost ? 'line-through' : ''}`}
-      style={spanStyle(span)}
+      style={{
+        ...spanStyle(span),
+        marginBottom: -2,
+        textDecorationLine: lost ? 'line-through' : 'none',
+      }}
     >
       {group === 'spares' ? t('working.spares') : t('strip.group', { number: group + 1 })}
     </AppText>

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react'
 import { useWords } from '@/lib/i18n/words'
-import RoleFill, { ROLE_FRAMES } from '../../result/RoleFill'
+import { usePalette } from '@/lib/theme/usePalette'
+import RoleFill, { roleFrame } from '../../result/RoleFill'
 import AppText from '../../ui/AppText'
 import Spoken from '../../ui/Spoken'
 import { TILE } from './DriveTile'
@@ -13,13 +14,13 @@ interface Props extends Span {
 
 function SpareTile({ number, sizeTB, ...span }: Props): ReactNode {
   const { t, driveSize } = useWords()
+  const palette = usePalette()
   return (
     <Spoken
       role="img"
       aria-label={t('drive.spokenSpare', { number, size: driveSize(sizeTB) })}
       testID={`spare-${number}`}
-      className={`${TILE} ${ROLE_FRAMES.unused}`}
-      style={spanStyle(span)}
+      style={{ ...TILE, ...roleFrame(palette, 'unused'), ...spanStyle(span) }}
     >
       <AppText kind="strong">{number}</AppText>
       <RoleFill role="unused" />

@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
+import { longestOf } from '@/lib/layout/textWidth'
+import { usePanes } from '@/lib/layout/usePanes'
+import { useCellStyle } from '../useCellStyle'
 import MoreCue from './MoreCue'
 import type { Option } from './option'
-import OptionChip, { type Columns } from './OptionChip'
+import OptionChip from './OptionChip'
 import OptionRow from './OptionRow'
 import { useListScroll } from './useListScroll'
 
 interface Props<Value> {
   options: Option<Value>[]
   chosen: Value | undefined
-  columns?: Columns
+  columns?: number
   header?: ReactNode
   onPick: (value: Value) => void
 }
@@ -17,6 +20,8 @@ interface Props<Value> {
 export default function OptionList<Value>(props: Props<Value>): ReactNode {
   const { options, chosen, columns, header, onPick } = props
   const { scrolling, onOptionsLayout, onChosenLayout, moreAbove, moreBelow } = useListScroll()
+  const longest = longestOf(options.map(({ name }) => name))
+  const cell = useCellStyle(longest, columns ?? 1, usePanes().resultsWidth)
 
   return (
     <View className="shrink">
@@ -25,7 +30,7 @@ export default function OptionList<Value>(props: Props<Value>): ReactNode {
         <View
           role="radiogroup"
           onLayout={onOptionsLayout}
-          className={columns && 'flex-row flex-wrap'}
+          className={columns ? 'flex-row flex-wrap' : ''}
         >
           {options.map(({ value, testID, ...choice }, position) => {
             const option = {
@@ -36,7 +41,7 @@ export default function OptionList<Value>(props: Props<Value>): ReactNode {
               testID: testID ?? `option-${value}`,
             }
             return columns ? (
-              <OptionChip key={position} {...option} columns={columns} />
+              <OptionChip key={position} {...option} cell={cell} />
             ) : (
               <OptionRow key={position} {...option} />
             )

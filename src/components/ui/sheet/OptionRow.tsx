@@ -1,11 +1,31 @@
 import type { ReactNode } from 'react'
+import type { ViewStyle } from 'react-native'
 import { choiceState } from '@/lib/a11y/states'
 import { NO_FIGURE } from '@/lib/i18n/words'
 import { useLargeText } from '@/lib/layout/useLargeText'
+import { usePalette } from '@/lib/theme/usePalette'
 import AppText from '../AppText'
 import Icon from '../Icon'
 import Touchable from '../Touchable'
 import type { OptionProps } from './option'
+
+const ROW: ViewStyle = {
+  minHeight: 46,
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignContent: 'center',
+  alignItems: 'center',
+  justifyContent: 'flex-end',
+  columnGap: 8,
+}
+const LINE: ViewStyle = { borderTopWidth: 1, paddingVertical: 6 }
+const CARD: ViewStyle = {
+  flexGrow: 1,
+  borderRadius: 12,
+  borderWidth: 1,
+  paddingHorizontal: 14,
+  paddingVertical: 10,
+}
 
 interface Props extends OptionProps {
   /** A card of its own, where the usual row is one line of a list. */
@@ -16,6 +36,7 @@ export default function OptionRow(props: Props): ReactNode {
   const { name, lead, detail, caution, figure, note, chosen, framed, onPress, onLayout, testID } =
     props
   const nameStyle = { flexGrow: 1, flexBasis: useLargeText() ? '100%' : '45%' } as const
+  const { border, card } = usePalette()
   const color = chosen ? 'accent' : figure === null ? 'muted' : undefined
   return (
     <Touchable
@@ -23,7 +44,11 @@ export default function OptionRow(props: Props): ReactNode {
       onPress={onPress}
       onLayout={onLayout}
       testID={testID}
-      className={`min-h-[46px] flex-row flex-wrap content-center items-center justify-end gap-x-2 border-border ${framed ? 'grow rounded-card border bg-card px-3.5 py-2.5' : 'border-t py-1.5'}`}
+      style={{
+        ...ROW,
+        borderColor: border,
+        ...(framed ? { ...CARD, backgroundColor: card } : LINE),
+      }}
     >
       <AppText kind="value" color={color} style={nameStyle}>
         {name}

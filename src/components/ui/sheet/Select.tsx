@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
 import type { Option } from './option'
-import type { Columns } from './OptionChip'
 import OptionList from './OptionList'
 import Sheet from './Sheet'
 import { useSlide } from './useSlide'
@@ -11,7 +10,7 @@ interface Props<Value> {
   options: Option<Value>[]
   chosen: Value | undefined
   /** Chips in a grid, in place of rows. */
-  columns?: Columns
+  columns?: number
   /** Above the options. */
   header?: ReactNode
   /** Stays in view above the keyboard, and may pick a value that is not among the options. */
