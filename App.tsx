@@ -7,6 +7,7 @@ import { ErrorBoundary } from 'react-error-boundary'
 import { useColorScheme } from 'react-native'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import WordsProvider from '@/lib/i18n/WordsProvider'
+import TextRoomProvider from '@/lib/layout/TextRoomProvider'
 import { FONTS } from '@/lib/theme/fonts'
 import { PALETTES } from '@/lib/theme/palette'
 import { PaletteContext } from '@/lib/theme/usePalette'
@@ -32,9 +33,11 @@ export default function App({ storage = deviceStorage }: Props): ReactNode {
       <StatusBar style="auto" />
       <PaletteContext value={palette}>
         <WordsProvider choice={language}>
-          <ErrorBoundary FallbackComponent={CrashScreen} onError={() => hideSplash()}>
-            <RootStack onReady={hideSplash} />
-          </ErrorBoundary>
+          <TextRoomProvider>
+            <ErrorBoundary FallbackComponent={CrashScreen} onError={() => hideSplash()}>
+              <RootStack onReady={hideSplash} />
+            </ErrorBoundary>
+          </TextRoomProvider>
         </WordsProvider>
       </PaletteContext>
     </SafeAreaProvider>

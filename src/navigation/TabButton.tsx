@@ -5,6 +5,7 @@ import Icon, { type IconName } from '@/components/ui/Icon'
 import Touchable from '@/components/ui/Touchable'
 import { TAB_ROLE } from '@/lib/a11y/states'
 import { useWords } from '@/lib/i18n/words'
+import { LARGEST_BAR_SCALE } from '@/lib/layout/metrics'
 import type { Tab } from '@/lib/layout/routes'
 
 const ICONS: Record<Tab, IconName> = { classic: 'array', nas: 'enclosure', learn: 'book' }
@@ -21,6 +22,8 @@ export default function TabButton({ tab, active, onPick }: Props): ReactNode {
     <Touchable
       role={TAB_ROLE}
       aria-selected={active}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={t(`tab.${tab}`)}
       onPress={() => onPick(tab)}
       testID={`tab-${tab}`}
       className="min-w-[28%] shrink items-center gap-0.5 pb-1.5 pt-1"
@@ -29,7 +32,12 @@ export default function TabButton({ tab, active, onPick }: Props): ReactNode {
         className={`h-[3px] w-[18px] rounded-full ${active ? 'bg-accent' : 'bg-transparent'}`}
       />
       <Icon name={ICONS[tab]} color={active ? 'accent' : 'muted'} size={26} />
-      <AppText kind="caption" color={active ? 'accent' : 'muted'} align="center">
+      <AppText
+        kind="caption"
+        maxFontSizeMultiplier={LARGEST_BAR_SCALE}
+        color={active ? 'accent' : 'muted'}
+        align="center"
+      >
         {t(`tab.${tab}`)}
       </AppText>
     </Touchable>

@@ -1,9 +1,9 @@
-import { NavigationContainer } from '@react-navigation/native'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { Dimensions, Platform } from 'react-native'
 import { Line } from 'react-native-svg'
 import { chooseLocale } from '@/lib/i18n/languages'
 import { WordsContext, wordsFor } from '@/lib/i18n/words'
+import TextRoomProvider from '@/lib/layout/TextRoomProvider'
 import './registerStyles'
 
 const SLIDE_MS = 250
@@ -35,7 +35,7 @@ export async function show(element, { device = 'en-US', size = [390, 844] } = {}
   const words = wordsFor(chooseLocale('system', [device]))
   const wrapper = ({ children }) => (
     <WordsContext value={words}>
-      <NavigationContainer>{children}</NavigationContainer>
+      <TextRoomProvider>{children}</TextRoomProvider>
     </WordsContext>
   )
   render(element, { wrapper })

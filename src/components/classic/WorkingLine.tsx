@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react'
-import Figure from '../result/Figure'
 import AppText from '../ui/AppText'
 import Spoken from '../ui/Spoken'
 
@@ -17,7 +16,9 @@ function WorkingLine({ label, how, figure }: Props): ReactNode {
       <AppText kind="note" color="ink">
         {label}
       </AppText>
-      <Figure className="ml-auto">{figure}</Figure>
+      <AppText kind="value" className="ml-auto">
+        {figure}
+      </AppText>
       {how && (
         <AppText kind="caption" className="w-full">
           {how}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
 import { useWords } from '@/lib/i18n/words'
-import AppText from '../ui/AppText'
 import Card from '../ui/Card'
 import Emphasis from '../ui/Emphasis'
 
@@ -11,9 +10,7 @@ export default function Basics(): ReactNode {
   return (
     <Card title={t('basics.title')} testID="basics">
       {POINTS.map((point) => (
-        <AppText key={point} kind="note">
-          <Emphasis kind="strong" text={t(`basics.${point}`)} />
-        </AppText>
+        <Emphasis key={point} kind="note" strongKind="strong" text={t(`basics.${point}`)} />
       ))}
     </Card>
   )

@@ -24,7 +24,9 @@ export default function NasResultCard(): ReactNode {
     <NeverShorter until={JSON.stringify([config.system, drivesIn(config.bays), baseline?.savedAt])}>
       <ResultCard result={result} tab="nas" raidz={SYSTEM_RULES[config.system].raidz}>
         <FigureRow label={t('result.unused')}>
-          <Figure testID="nas-unused">{result.valid && tb(result.unusedTB)}</Figure>
+          <Figure kind="value" testID="nas-unused">
+            {result.valid && tb(result.unusedTB)}
+          </Figure>
         </FigureRow>
         {difference && <BaselineChange difference={difference} />}
         {limit && (

@@ -25,9 +25,7 @@ export default function PurchaseOffer({ config, purchase }: Props): ReactNode {
 
   return (
     <>
-      <AppText kind="body">
-        <Emphasis text={offer} />
-      </AppText>
+      <Emphasis kind="body" text={offer} />
       {enoughTB !== undefined && (
         <AppText kind="value">{t('upgrade.smaller', { size: driveSize(enoughTB) })}</AppText>
       )}

@@ -18,7 +18,8 @@ interface Props {
 export default function PinnedResult({ result, reason, name, caution, testID }: Props): ReactNode {
   const words = useWords()
   return (
-    <AppText
+    <Emphasis
+      text={reason ?? sideBySide([name, resultSummary(words, result, 'pinned')])}
       role="img"
       aria-label={reason ?? sideBySide([name, resultSummary(words, result), caution])}
       testID={testID}
@@ -26,8 +27,7 @@ export default function PinnedResult({ result, reason, name, caution, testID }: 
       color={reason ? 'error' : undefined}
       align="center"
     >
-      {reason ?? <Emphasis text={sideBySide([name, resultSummary(words, result, 'pinned')])} />}
       {!!caution && <AppText kind="strong" color="caution">{`\n${caution}`}</AppText>}
-    </AppText>
+    </Emphasis>
   )
 }

@@ -38,7 +38,9 @@ export default function ResultCard({
         {raidz && (
           <>
             <FigureRow label={t('result.openZfs')}>
-              <Figure testID={`${tab}-openzfs`}>{openZfsTiB !== null && tib(openZfsTiB)}</Figure>
+              <Figure kind="value" testID={`${tab}-openzfs`}>
+                {openZfsTiB !== null && tib(openZfsTiB)}
+              </Figure>
             </FigureRow>
             <FigureRow label={t('result.zfsEstimate')}>
               <Figure kind="note" testID={`${tab}-zfs`}>
@@ -48,9 +50,11 @@ export default function ResultCard({
           </>
         )}
         <FigureRow label={t('result.failures')}>
-          <Figure kind={valid ? 'caption' : 'value'} wraps testID={`${tab}-failures`}>
-            {tolerance && <Emphasis text={tolerance} />}
-          </Figure>
+          {tolerance ? (
+            <Emphasis kind="caption" text={tolerance} testID={`${tab}-failures`} />
+          ) : (
+            <Figure kind="value" testID={`${tab}-failures`} />
+          )}
         </FigureRow>
         {children}
         {result.warnings.length > 0 && (

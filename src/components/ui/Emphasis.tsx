@@ -1,20 +1,26 @@
 import type { ReactNode } from 'react'
 import type { TextKind } from '@/lib/theme/typeScale'
-import AppText from './AppText'
+import AppText, { type AppTextProps } from './AppText'
 
-interface Props {
+interface Props extends AppTextProps {
   /** A whole translated sentence, with <b></b> around the one part that stands out. */
   text: string
-  kind?: TextKind
+  strongKind?: TextKind
 }
 
-export default function Emphasis({ text, kind = 'value' }: Props): ReactNode {
+export default function Emphasis({
+  text,
+  strongKind = 'value',
+  children,
+  ...rest
+}: Props): ReactNode {
   const [before, strong, after] = text.split(/<\/?b>/)
   return (
-    <>
+    <AppText {...rest}>
       {before}
-      <AppText kind={kind}>{strong}</AppText>
+      <AppText kind={strongKind}>{strong}</AppText>
       {after}
-    </>
+      {children}
+    </AppText>
   )
 }

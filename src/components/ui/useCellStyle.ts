@@ -1,5 +1,6 @@
-import { useWindowDimensions, type ViewStyle } from 'react-native'
+import type { ViewStyle } from 'react-native'
 import { clamp } from '@/engine'
+import { useTextRoom } from '@/lib/layout/textRoom'
 import { emsOf } from '@/lib/layout/textWidth'
 import { TYPE_SCALE } from '@/lib/theme/typeScale'
 
@@ -9,7 +10,7 @@ const AROUND_A_LABEL = 7
 
 /** A cell of a wrapping grid, in as many even columns as leave room for the longest label. */
 export function useCellStyle(longestLabel: string, mostColumns: number, room: number): ViewStyle {
-  const { fontScale } = useWindowDimensions()
+  const { fontScale } = useTextRoom()
   const needed = emsOf(longestLabel) * TYPE_SCALE.button.fontSize * fontScale + AROUND_A_LABEL
   const columns = clamp(Math.floor(room / needed), { min: 1, max: mostColumns })
   return {

@@ -10,3 +10,8 @@ export function emsOf(text: string): number {
 export function longestOf(texts: string[]): string {
   return texts.reduce((longest, text) => (text.length > longest.length ? text : longest), '')
 }
+
+/** The widest run of letters in which no line can break. CJK text breaks anywhere. */
+export function widestWordEms(text: string): number {
+  return Math.max(...text.split(/[ \n\u00ad\u2e80-\uffff]/).map(emsOf))
+}

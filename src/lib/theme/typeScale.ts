@@ -1,4 +1,6 @@
 import { Platform, StyleSheet, type TextStyle } from 'react-native'
+import { clamp } from '@/engine'
+import { widestWordEms } from '../layout/textWidth'
 import type { FONTS } from './fonts'
 
 /** Each weight is a family of its own: Android drops a loaded font that is given a weight. */
@@ -14,6 +16,7 @@ const regular = face('Inter_400Regular', '400')
 const bold = face('Inter_700Bold', '700')
 const heavy = face('Inter_800ExtraBold', '800')
 
+// With a line height in whole points, iOS can round a frame a hair short and drop its last line.
 export const TYPE_SCALE = StyleSheet.create({
   hero: { ...heavy, fontSize: 40 },
   longHero: { ...heavy, fontSize: 28 },
@@ -23,10 +26,36 @@ export const TYPE_SCALE = StyleSheet.create({
   value: { ...bold, fontSize: 15 },
   button: { ...bold, fontSize: 14 },
   strong: { ...bold, fontSize: 13 },
-  body: { ...regular, fontSize: 15, lineHeight: 22 },
-  note: { ...regular, fontSize: 13, lineHeight: 18 },
+  body: { ...regular, fontSize: 15, lineHeight: 22.01 },
+  note: { ...regular, fontSize: 13, lineHeight: 18.01 },
   caption: { ...regular, fontSize: 12 },
-  tiny: { ...regular, fontSize: 11, lineHeight: 14 },
+  tiny: { ...regular, fontSize: 11, lineHeight: 14.01 },
 })
 
 export type TextKind = keyof typeof TYPE_SCALE
+
+// iOS scales text up to 3.6 times, at which one of these would fill the screen.
+const LARGEST_SCALES: Partial<Record<TextKind, number>> = {
+  hero: 1.8,
+  longHero: 1.8,
+  title: 1.6,
+  figure: 2.4,
+}
+
+/** A button's padding, or an icon beside the text. */
+const BESIDE_A_WORD = 36
+
+/** As much of the user's text scale as leaves the text's widest word whole. */
+export function scaleThatFits(
+  text: string,
+  kind: TextKind,
+  fontScale: number,
+  room: number,
+): number {
+  const fits = (room - BESIDE_A_WORD) / (widestWordEms(text) * TYPE_SCALE[kind].fontSize)
+  // In quarters, so that neighbours mostly agree.
+  return Math.min(
+    clamp(Math.floor(fits * 4) / 4, { min: 1, max: fontScale }),
+    LARGEST_SCALES[kind] ?? Infinity,
+  )
+}

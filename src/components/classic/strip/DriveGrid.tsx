@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import type { Geometry, Segment } from '@/engine'
-import { CARD_INSET } from '@/lib/layout/metrics'
-import { usePanes } from '@/lib/layout/usePanes'
+import { useTextRoom } from '@/lib/layout/textRoom'
 import DriveTile from './DriveTile'
 import GroupCaption from './GroupCaption'
 import SpareTile from './SpareTile'
@@ -16,8 +15,7 @@ interface Props {
 }
 
 export default function DriveGrid({ geometry, segments, lostGroups }: Props): ReactNode {
-  const room = usePanes().resultsWidth - 2 * CARD_INSET
-  const { fontScale } = useWindowDimensions()
+  const { room, fontScale } = useTextRoom()
   const { groups, width } = geometry
   const [[{ sizeTB }]] = segments
   const cells = layOutStrip(geometry, segments.length - groups * width, room, fontScale)

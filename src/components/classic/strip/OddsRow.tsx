@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
-import { useLargeText } from '@/lib/layout/useLargeText'
+import { useLargeText } from '@/lib/layout/textRoom'
 import AppText from '../../ui/AppText'
 import Spoken from '../../ui/Spoken'
 
