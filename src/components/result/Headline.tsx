@@ -3,14 +3,21 @@ import { View } from 'react-native'
 import type { Result } from '@/engine'
 import { withUnit } from '@/lib/i18n/numbers'
 import { useWords } from '@/lib/i18n/words'
-import { useLargeText } from '@/lib/layout/textRoom'
-import { usePanes } from '@/lib/layout/usePanes'
+import { useTextRoom } from '@/lib/layout/textRoom'
 import AppText from '../ui/AppText'
 import Spoken from '../ui/Spoken'
 import EfficiencyRing from './EfficiencyRing'
 import Figure from './Figure'
+import { layOutHeadline } from './headlineLayout'
 
-const ROOMY_WIDTH = 340
+const BESIDE = { flexGrow: 1, maxWidth: '100%' } as const
+const BELOW = { width: '100%' } as const
+/** Puts Raw on Usable's baseline, and keeps the card as tall at either size. */
+const BASELINES = {
+  hero: {},
+  longHero: { paddingTop: 7, paddingBottom: 7 },
+  raw: { paddingTop: 19 },
+}
 
 interface Props {
   result: Result
@@ -20,47 +27,48 @@ interface Props {
 
 export default function Headline({ result, tab, raidz }: Props): ReactNode {
   const { t, number, tb, tib } = useWords()
+  const { room, fontScale } = useTextRoom()
   const { valid, usableTB, rawTB, reportedTiB, efficiency } = result
-  // A long figure steps down a size, so that all three stay on one line.
-  const long = String(usableTB).length > (usePanes().resultsWidth >= ROOMY_WIDTH ? 3 : 2)
-  const largeText = useLargeText()
-  const unit = <AppText kind={long ? 'section' : 'figure'}>{withUnit('', t('unit.tb'))}</AppText>
+  const [usable, unit, raw] = [number(usableTB), withUnit('', t('unit.tb')), tb(rawTB)]
+  const usableLabel = t('result.usable')
+  const { kinds, ringSize, ringBeside, rawBeside } = layOutHeadline(
+    { usable, unit, raw, usableLabel, ringLabel: t('result.efficiency') },
+    room,
+    fontScale,
+  )
+
+  const rawFigure = (
+    <Spoken style={rawBeside ? BESIDE : { ...BELOW, paddingTop: 6 }}>
+      <AppText kind="caption">{t('result.raw')}</AppText>
+      <Figure kind={kinds.raw} style={rawBeside && BASELINES.raw} testID={`${tab}-raw`}>
+        {valid && raw}
+      </Figure>
+    </Spoken>
+  )
 
   return (
-    <View className="flex-row flex-wrap justify-between gap-2">
-      <View className="min-w-[62%] flex-1 justify-between web:min-w-min">
-        <View className="flex-row flex-wrap items-start gap-x-3">
-          <Spoken className="max-w-full grow">
-            <AppText kind="caption">{t('result.usable')}</AppText>
-            <Figure
-              kind={long ? 'longHero' : 'hero'}
-              className={long ? 'py-[7px]' : ''}
-              testID={`${tab}-usable`}
-            >
-              {valid && (
-                <>
-                  {number(usableTB)}
-                  {unit}
-                </>
-              )}
-            </Figure>
-          </Spoken>
-          <Spoken className="max-w-full grow">
-            <AppText kind="caption">{t('result.raw')}</AppText>
-            <Figure
-              kind={long ? 'section' : 'figure'}
-              className={largeText ? '' : 'pt-[19px]'}
-              testID={`${tab}-raw`}
-            >
-              {valid && tb(rawTB)}
-            </Figure>
-          </Spoken>
-        </View>
-        <Figure kind="note" wraps testID={`${tab}-tib`}>
+    <View className={`items-start gap-2 ${ringBeside ? 'flex-row web:flex-wrap' : ''}`}>
+      <View
+        className={`flex-row flex-wrap content-between items-start gap-x-2 self-stretch ${ringBeside ? 'flex-1 web:min-w-min' : ''}`}
+      >
+        <Spoken style={BESIDE}>
+          <AppText kind="caption">{usableLabel}</AppText>
+          <Figure kind={kinds.usable} style={BASELINES[kinds.usable]} testID={`${tab}-usable`}>
+            {valid && (
+              <>
+                {usable}
+                <AppText kind={kinds.raw}>{unit}</AppText>
+              </>
+            )}
+          </Figure>
+        </Spoken>
+        {rawBeside && rawFigure}
+        <Figure kind="note" style={BELOW} testID={`${tab}-tib`}>
           {valid && t(raidz ? 'result.beforeZfs' : 'result.reported', { size: tib(reportedTiB) })}
         </Figure>
+        {!rawBeside && rawFigure}
       </View>
-      <EfficiencyRing efficiency={efficiency} testID={`${tab}-efficiency`} />
+      <EfficiencyRing efficiency={efficiency} size={ringSize} testID={`${tab}-efficiency`} />
     </View>
   )
 }

@@ -52,6 +52,7 @@ export function scaleThatFits(
   fontScale: number,
   room: number,
 ): number {
+  if (fontScale <= 1) return fontScale
   const fits = (room - BESIDE_A_WORD) / (widestWordEms(text) * TYPE_SCALE[kind].fontSize)
   // In quarters, so that neighbours mostly agree.
   return Math.min(
