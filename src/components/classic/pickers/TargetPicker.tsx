@@ -1,76 +1,24 @@
-import { useEffect, useState, type ReactNode } from 'react'
-import { Keyboard } from 'react-native'
-import { FREE_SHARE, sizeListOf } from '@/engine'
-import type { ClassicConfig } from '@/engine'
-import { announce } from '@/lib/a11y/screenReader'
+import type { ReactNode } from 'react'
+import { LEVEL_RULES } from '@/engine'
+import { sideBySide } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
+import { TOPIC_NAMES } from '@/lib/topics/names'
 import { changeClassic } from '@/stores/classicStore'
-import { setNeed, useTargetStore } from '@/stores/targetStore'
-import AppText from '../../ui/AppText'
-import AmountField from '../../ui/fields/AmountField'
-import Toggle from '../../ui/fields/Toggle'
-import Select from '../../ui/sheet/Select'
+import Sheet from '../../ui/sheet/Sheet'
+import { useSlide } from '../../ui/sheet/useSlide'
 import type { PickerProps } from './props'
-import SizeListSwitch from './SizeListSwitch'
-import { answerNeed, currentNeed } from './targetAnswer'
-import { targetKey } from './targetOption'
+import TargetOptions from './TargetOptions'
 
+/** Not a Select, so that a keystroke redraws the rows and not the sheet around them. */
 export default function TargetPicker({ config, onClose }: PickerProps): ReactNode {
-  const words = useWords()
-  const { t, percent } = words
-  const need = useTargetStore() ?? currentNeed(words, config)
-  const [list, setList] = useState(sizeListOf(config.driveSizeTB))
-  const { options, error, shortfall } = answerNeed(words, config, need, list)
-
-  const message = error ?? shortfall
-  useEffect(() => {
-    if (message) announce(message)
-  }, [message])
+  const { t } = useWords()
+  const slide = useSlide(onClose)
+  const { level } = config
+  const subtitle = sideBySide([TOPIC_NAMES[level], LEVEL_RULES[level].raidz && t('target.zfsKey')])
 
   return (
-    <Select
-      title={t('target.title')}
-      subtitle={targetKey(words, config)}
-      header={
-        <>
-          <SizeListSwitch chosen={list} onPick={setList} />
-          {shortfall && (
-            <AppText testID="target-out-of-reach" kind="body" className="py-2">
-              {shortfall}
-            </AppText>
-          )}
-        </>
-      }
-      options={options}
-      chosen={options.find(({ value }) => sameDrives(value, config))?.value}
-      footer={() => (
-        <AmountField
-          label={t('target.amount')}
-          entry={need}
-          units={['TB', 'TiB']}
-          error={error}
-          onChange={(entry) => setNeed({ ...need, ...entry })}
-          onSubmit={Keyboard.dismiss}
-          testID="target-amount"
-        >
-          <Toggle
-            label={t('target.headroom', { share: percent(FREE_SHARE) })}
-            on={need.headroom}
-            onChange={(headroom) => setNeed({ ...need, headroom })}
-            testID="target-headroom"
-          />
-        </AmountField>
-      )}
-      onPick={changeClassic}
-      onClose={onClose}
-    />
-  )
-}
-
-function sameDrives(a: ClassicConfig, b: ClassicConfig): boolean {
-  return (
-    a.driveCount === b.driveCount &&
-    a.driveSizeTB === b.driveSizeTB &&
-    a.groupCount === b.groupCount
+    <Sheet title={t('target.title')} subtitle={subtitle} slide={slide}>
+      <TargetOptions config={config} onPick={(setup) => slide.leave(() => changeClassic(setup))} />
+    </Sheet>
   )
 }

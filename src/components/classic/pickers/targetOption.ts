@@ -1,7 +1,6 @@
 import {
   calculateClassic,
   hasGroups,
-  LEVEL_RULES,
   nearestValid,
   shownSpace,
   sparesOf,
@@ -11,7 +10,6 @@ import {
 } from '@/engine'
 import { cautionNames, sideBySide } from '@/lib/i18n/phrases'
 import type { Words } from '@/lib/i18n/words'
-import { TOPIC_NAMES } from '@/lib/topics/names'
 import type { Option } from '../../ui/sheet/option'
 
 /** Its figure is in the target's unit, with the other unit under it. */
@@ -43,9 +41,4 @@ export function targetOption(
     note: unit === 'TiB' ? inTB : inTiB,
     testID: `target-${driveCount}x${driveSizeTB}`,
   }
-}
-
-/** What all the rows have in common. */
-export function targetKey({ t }: Words, { level }: ClassicConfig): string {
-  return sideBySide([TOPIC_NAMES[level], LEVEL_RULES[level].raidz && t('target.zfsKey')])
 }

@@ -8,7 +8,7 @@ interface Props<Value> {
   label: string
   options: { value: Value; name: string }[]
   chosen: Value
-  /** Takes a row of its own, above a list. */
+  /** Takes a row of its own, above a list. On a phone, segments that grow always do. */
   fills?: boolean
   onPick: (value: Value) => void
   /** Each segment's is `<testID>-<value>`. */
@@ -35,7 +35,7 @@ export default function Segmented<Value extends string>({
           {...choiceState(value === chosen)}
           onPress={() => onPick(value)}
           testID={`${testID}-${value}`}
-          className={`min-h-touch min-w-touch max-w-full grow justify-center px-2 ${value === chosen ? 'bg-data-tint' : 'bg-field'}`}
+          className={`min-h-touch min-w-touch max-w-full justify-center px-2 ${fills ? 'grow' : ''} ${value === chosen ? 'bg-data-tint' : 'bg-field'}`}
         >
           <AppText kind="strong" color={value === chosen ? 'accent' : 'ink'} align="center">
             {name}

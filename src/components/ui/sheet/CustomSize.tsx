@@ -1,26 +1,25 @@
 import { useState, type ReactNode } from 'react'
+import { View } from 'react-native'
 import { announce } from '@/lib/a11y/screenReader'
 import { withUnit } from '@/lib/i18n/numbers'
 import { amountProblem } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { driveMeant, readSize, sizeRangeIn, unitInUse, type Entry } from '@/lib/input/readAmount'
+import { useSheetRoom } from '@/lib/layout/useSheetRoom'
 import Button from '../Button'
 import AmountField, { UNIT_NAMES } from '../fields/AmountField'
 import SizeSuggestion from './SizeSuggestion'
 
 interface Props {
-  /** The size in use, when no list holds it. */
-  initialTB: number | null
+  entry: Entry
+  onChange: (entry: Entry) => void
   onPick: (sizeTB: number) => void
 }
 
-export default function CustomSize({ initialTB, onPick }: Props): ReactNode {
+export default function CustomSize({ entry, onChange, onPick }: Props): ReactNode {
   const words = useWords()
   const { t, number, driveSize, decimalMark } = words
-  const [entry, setEntry] = useState<Entry>({
-    text: initialTB === null ? '' : number(initialTB),
-    unit: 'TB',
-  })
+  const { fieldScrolls } = useSheetRoom()
   const [error, setError] = useState<string>()
   const reading = readSize(entry.text, entry.unit, decimalMark)
   const unit = unitInUse(entry.text, entry.unit)
@@ -41,15 +40,15 @@ export default function CustomSize({ initialTB, onPick }: Props): ReactNode {
   }
 
   return (
-    <>
-      {meantTB && <SizeSuggestion sizeTB={meantTB} onPick={onPick} />}
+    // The suggestion comes on the side where it does not move the field.
+    <View className={fieldScrolls ? '' : 'flex-col-reverse'}>
       <AmountField
         label={t('size.custom')}
         entry={entry}
         units={['TB', 'GB', 'TiB']}
         error={error}
         onChange={(typed) => {
-          setEntry(typed)
+          onChange(typed)
           setError(undefined)
         }}
         onSubmit={submit}
@@ -57,6 +56,7 @@ export default function CustomSize({ initialTB, onPick }: Props): ReactNode {
       >
         <Button label={t('size.apply')} onPress={submit} testID="custom-size-apply" />
       </AmountField>
-    </>
+      {meantTB && <SizeSuggestion sizeTB={meantTB} onPick={onPick} />}
+    </View>
   )
 }

@@ -1,21 +1,31 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import Icon from '../Icon'
+import Touchable from '../Touchable'
 
-const SIDES = { above: '-top-2 rotate-180', below: '-bottom-2' }
+// Beyond the list's edge, so that a tap just after the cue has gone picks no row.
+const SIDES = { above: '-top-[19px]', below: '-bottom-[19px]' }
 
 interface Props {
   side: keyof typeof SIDES
+  onPress: () => void
 }
 
-/** Shows that a list goes on, since it may happen to end between two rows. */
-export default function MoreCue({ side }: Props): ReactNode {
+/** Shows that a list goes on, and scrolls it. A screen reader has its own way to scroll. */
+export default function MoreCue({ side, onPress }: Props): ReactNode {
   return (
-    <View
+    <Touchable
+      aria-hidden
+      accessible={false}
+      tabIndex={-1}
+      repeatable
+      onPress={onPress}
       testID={`more-${side}`}
-      className={`pointer-events-none absolute self-center rounded-full bg-accent px-2.5 ${SIDES[side]}`}
+      className={`absolute size-touch items-center justify-center self-center ${SIDES[side]}`}
     >
-      <Icon name="down" color="on-accent" size={18} />
-    </View>
+      <View className="rounded-full bg-accent px-2.5">
+        <Icon name={side === 'above' ? 'up' : 'down'} color="on-accent" size={18} />
+      </View>
+    </Touchable>
   )
 }

@@ -10,14 +10,12 @@ import {
 } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { moveFocusTo } from '@/lib/a11y/screenReader'
-import { useWords } from '@/lib/i18n/words'
 import { GUTTER } from '@/lib/layout/metrics'
 import { usePanes } from '@/lib/layout/usePanes'
+import { useSheetRoom } from '@/lib/layout/useSheetRoom'
 import { usePalette } from '@/lib/theme/usePalette'
-import AppText from '../AppText'
-import IconButton from '../IconButton'
-import Spoken from '../Spoken'
 import Touchable from '../Touchable'
+import SheetTitle from './SheetTitle'
 import SwipeArea from './SwipeArea'
 import type { Slide } from './useSlide'
 
@@ -27,12 +25,11 @@ interface Props {
   title: string
   subtitle?: string
   slide: Slide
-  /** Where the keyboard leaves too little room, the title gives way and the last child stays. */
   children: ReactNode
 }
 
 export default function Sheet({ title, subtitle, slide, children }: Props): ReactNode {
-  const { t } = useWords()
+  const { cramped } = useSheetRoom()
   const { scrim } = usePalette()
   const insets = useSafeAreaInsets()
   const { height } = useWindowDimensions()
@@ -54,7 +51,12 @@ export default function Sheet({ title, subtitle, slide, children }: Props): Reac
       onRequestClose={close}
     >
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: scrim, opacity }]} />
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, justifyContent: 'flex-end' }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the home bar, so the inset for it goes under the keyboard.
+        keyboardVerticalOffset={-insets.bottom}
+        style={{ flex: 1, justifyContent: 'flex-end' }}
+      >
         <Touchable
           aria-hidden
           role="none"
@@ -63,12 +65,16 @@ export default function Sheet({ title, subtitle, slide, children }: Props): Reac
           // A number pad has no key that puts it away, and closing would lose what was typed.
           onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : close())}
           testID="sheet-backdrop"
-          className="absolute inset-0"
+          style={StyleSheet.absoluteFill}
         />
         <Animated.View
           testID="sheet-slide"
           style={[
-            { flexShrink: 1, marginTop: insets.top + 16, transform: [{ translateY }] },
+            {
+              flexShrink: 1,
+              marginTop: insets.top + (cramped ? 0 : 16),
+              transform: [{ translateY }],
+            },
             twoPanes && LEFT_OF_THE_FOLD,
           ]}
         >
@@ -80,26 +86,11 @@ export default function Sheet({ title, subtitle, slide, children }: Props): Reac
             className="shrink justify-end rounded-t-sheet bg-card"
             style={{ ...padding, paddingBottom: insets.bottom + 12 }}
           >
-            <SwipeArea onMove={slide.pull} onRelease={slide.release}>
-              <View className="mt-2 h-1 w-9 self-center rounded-full bg-muted" />
-              <View className="-mr-2.5 flex-row items-center">
-                <Spoken
-                  ref={heading}
-                  role="heading"
-                  tabIndex={-1}
-                  className="flex-1 flex-row flex-wrap items-center gap-x-3 py-1 outline-none"
-                >
-                  <AppText kind="section">{title}</AppText>
-                  {subtitle && <AppText kind="note">{subtitle}</AppText>}
-                </Spoken>
-                <IconButton
-                  icon="cross"
-                  label={t('action.close')}
-                  onPress={close}
-                  testID="sheet-close"
-                />
-              </View>
-            </SwipeArea>
+            {!cramped && (
+              <SwipeArea onMove={slide.pull} onRelease={slide.release}>
+                <SheetTitle title={title} subtitle={subtitle} heading={heading} onClose={close} />
+              </SwipeArea>
+            )}
             {children}
           </View>
         </Animated.View>

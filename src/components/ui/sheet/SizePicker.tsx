@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { useWords } from '@/lib/i18n/words'
+import type { Entry } from '@/lib/input/readAmount'
 import CustomSize from './CustomSize'
 import Select from './Select'
 
@@ -24,10 +25,12 @@ export default function SizePicker({
   onEmpty,
   onClose,
 }: Props): ReactNode {
-  const { t, driveSize } = useWords()
+  const { t, number, driveSize } = useWords()
   const sizes = sizesTB.map((value) => ({ value, name: driveSize(value) }))
   const empty = { value: null, name: t('bay.empty'), testID: 'option-empty' }
-  const customTB = sizesTB.some((listed) => listed === sizeTB) ? null : sizeTB
+  const listed = sizeTB === null || sizesTB.includes(sizeTB)
+  // Held here, since a rotation may move the field into the scroll.
+  const [entry, setEntry] = useState<Entry>({ text: listed ? '' : number(sizeTB), unit: 'TB' })
 
   return (
     <Select<number | null>
@@ -36,7 +39,7 @@ export default function SizePicker({
       options={onEmpty ? [...sizes, empty] : sizes}
       chosen={sizeTB}
       columns={4}
-      footer={(pick) => <CustomSize initialTB={customTB} onPick={pick} />}
+      field={(pick) => <CustomSize entry={entry} onChange={setEntry} onPick={pick} />}
       onPick={(picked) => (picked === null ? onEmpty?.() : onPick(picked))}
       onClose={onClose}
     />

@@ -19,7 +19,7 @@ export default function SizeSuggestion({ sizeTB, onPick }: Props): ReactNode {
     <Touchable
       onPress={() => onPick(sizeTB)}
       testID="size-suggestion"
-      className="mt-2 min-h-touch justify-center rounded-field border border-accent bg-field px-2.5 py-1"
+      className="my-1.5 min-h-touch justify-center rounded-field border border-accent bg-field px-2.5 py-1"
     >
       <AppText kind="value" color="accent">
         {t('size.useMeant', { size })}

@@ -1,8 +1,11 @@
 import { useRef, useState, type Ref } from 'react'
 import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native'
+import { useMotion } from '@/lib/a11y/useMotion'
 import { EVERY_FRAME } from '@/lib/layout/metrics'
 
 const SLACK = 4
+/** Of the list's height, so that a row that was cut off comes whole into view. */
+const PAGE = 0.75
 
 interface ListScroll {
   scrolling: ScrollViewProps & { ref: Ref<ScrollView> }
@@ -10,10 +13,11 @@ interface ListScroll {
   onChosenLayout: (event: LayoutChangeEvent) => void
   moreAbove: boolean
   moreBelow: boolean
+  turnPage: (direction: 1 | -1) => void
 }
 
-/** Opens a list with its chosen option in view, and tells on which sides it has more. */
-export function useListScroll(): ListScroll {
+/** Keeps a list's chosen option or its top in view as it opens or is resized, and tells where it has more. */
+export function useListScroll(keepInView: 'chosen' | 'top'): ListScroll {
   const list = useRef<ScrollView>(null)
   const known = useRef({
     viewport: 0,
@@ -25,6 +29,13 @@ export function useListScroll(): ListScroll {
   })
   const [moreAbove, setMoreAbove] = useState(false)
   const [moreBelow, setMoreBelow] = useState(false)
+  const motion = useMotion()
+
+  const scrollTo = (wanted: number, animated: boolean): void => {
+    const { viewport, content, offset } = known.current
+    const y = Math.max(Math.min(wanted, content - viewport), 0)
+    if (y !== offset) list.current?.scrollTo({ y, animated })
+  }
 
   // The measures arrive one by one, in an order that differs between platforms.
   const learn = (measures: Partial<typeof known.current>): void => {
@@ -35,10 +46,10 @@ export function useListScroll(): ListScroll {
     if (viewport === 0 || content === 0) return
     setMoreAbove(offset > SLACK)
     setMoreBelow(offset + viewport < content - SLACK)
+    if (keepInView === 'top') return measures.viewport ? scrollTo(0, false) : undefined
     if (centred || optionsTop < 0 || chosenMiddle === 0) return
     known.current.centred = true
-    const y = Math.min(optionsTop + chosenMiddle - viewport / 2, content - viewport)
-    if (y > 0) list.current?.scrollTo({ y, animated: false })
+    scrollTo(optionsTop + chosenMiddle - viewport / 2, false)
   }
 
   return {
@@ -54,5 +65,9 @@ export function useListScroll(): ListScroll {
       learn({ chosenMiddle: layout.y + layout.height / 2 }),
     moreAbove,
     moreBelow,
+    turnPage: (direction) => {
+      const { offset, viewport } = known.current
+      scrollTo(offset + direction * PAGE * viewport, motion)
+    },
   }
 }
