@@ -26,7 +26,11 @@ export function acceptPress(
     const { pageX: x, pageY: y } = event.nativeEvent
     const soon = (beganAt ?? event.timeStamp) - lastTap.liftedAt < DOUBLE_TAP_MS
     const near = Math.hypot(x - lastTap.x, y - lastTap.y) < SAME_SPOT
-    if (soon && near && !(repeatable && lastTap.repeatable)) return false
+    if (soon && near && !(repeatable && lastTap.repeatable)) {
+      // So that the third tap of a run is dropped too.
+      lastTap.liftedAt = event.timeStamp
+      return false
+    }
     lastTap = { x, y, liftedAt: event.timeStamp, repeatable }
   }
   presses++
