@@ -19,7 +19,7 @@ export default function WorkingCard({ folds }: Props): ReactNode {
   const title = t('working.title')
 
   return (
-    <Stowable stowed={!valid}>
+    <Stowable stowed={!valid} keepsRoom={!folds}>
       <Card title={folds ? undefined : title} testID="working">
         {folds && (
           <FoldRow
