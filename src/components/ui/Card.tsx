@@ -12,7 +12,6 @@ interface Props {
   title?: string
   tone?: keyof typeof TONES
   testID?: string
-  /** A card with a ref can be given the focus. */
   ref?: Ref<View>
   children: ReactNode
 }
@@ -21,9 +20,8 @@ export default function Card({ title, tone = 'plain', testID, ref, children }: P
   return (
     <View
       ref={ref}
-      tabIndex={ref ? -1 : undefined}
       testID={testID}
-      className={`grow gap-2 rounded-card border p-3.5 web:outline-none ${TONES[tone]}`}
+      className={`grow gap-2 rounded-card border p-3.5 ${TONES[tone]}`}
     >
       {title !== undefined && (
         <AppText role="heading" kind="section">

@@ -1,9 +1,10 @@
-import { use, type ReactNode } from 'react'
+import { use, useRef, type ReactNode } from 'react'
 import { View } from 'react-native'
 import AppText from './AppText'
 import Card from './Card'
 import Icon from './Icon'
 import { PaneScrollContext } from './panes/paneScroll'
+import Spoken from './Spoken'
 
 interface Props {
   tone: 'caution' | 'error'
@@ -24,13 +25,14 @@ export default function Notice({
   children,
 }: Props): ReactNode {
   const pane = use(PaneScrollContext)
+  const text = useRef<View>(null)
   return (
     <Card
-      ref={landmark ? (card) => pane?.mark(landmark, card) : undefined}
+      ref={landmark ? (card) => pane?.mark(landmark, { card, text: text.current }) : undefined}
       tone={tone}
       testID={testID}
     >
-      <View className="gap-0.5">
+      <Spoken ref={text} tabIndex={-1} className="gap-0.5 web:outline-none">
         <View className="flex-row items-center gap-1.5">
           {tone === 'caution' && <Icon name="warning" color="caution" size={18} />}
           <AppText role="heading" kind="value" color={tone} className="shrink">
@@ -38,7 +40,7 @@ export default function Notice({
           </AppText>
         </View>
         <AppText kind="note">{body}</AppText>
-      </View>
+      </Spoken>
       {children}
     </Card>
   )

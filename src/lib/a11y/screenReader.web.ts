@@ -1,5 +1,3 @@
-import type { View } from 'react-native'
-
 const liveRegion = document.body.appendChild(document.createElement('div'))
 liveRegion.setAttribute('aria-live', 'polite')
 liveRegion.className = 'sr-only'
@@ -8,8 +6,8 @@ export function announce(text: string): void {
   liveRegion.textContent = text
 }
 
-export function moveFocusTo(view: View | null): void {
-  view?.focus()
+export function moveFocusTo(view: HTMLElement | null): void {
+  view?.focus({ preventScroll: true })
 }
 
 export function declareLanguage(language: string): void {

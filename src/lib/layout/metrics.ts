@@ -17,3 +17,6 @@ export const CARD_INSET = 15
 
 /** As a scroll's throttle, in ms. With a longer one, Android drops the last event of a fling. */
 export const EVERY_FRAME = 16
+
+/** Time enough for a phone to put a commit on the screen. */
+export const MOUNT_MS = 50

@@ -1,16 +1,22 @@
 import { createContext, createRef, type RefObject } from 'react'
 import { Platform, type ScrollView, type View } from 'react-native'
 import { moveFocusTo } from '@/lib/a11y/screenReader'
+import { MOUNT_MS } from '@/lib/layout/metrics'
 
 const MARGIN = 8
-const MOUNT_MS = 50
 /** Left clear at the top for the pinned line. */
 const PINNED_ROOM = 48
+
+interface Landmark {
+  card: View | null
+  /** What a screen reader goes to. The card itself is no item to it. */
+  text: View | null
+}
 
 /** What the cards in a pane may ask of its scroll. */
 export interface PaneControls {
   /** Names a card for `reveal`. */
-  mark(name: string, card: View | null): void
+  mark(name: string, landmark: Landmark): void
   /** Scrolls down until a card is in view. With `focus`, a screen reader goes there too. */
   reveal(name: string, how: { animated: boolean; focus?: boolean }): void
   /** Where a view is on the screen, or null if it lies below it. */
@@ -29,7 +35,7 @@ interface PaneScroll {
 
 export function paneScroll(): PaneScroll {
   const [scroller, content] = [createRef<ScrollView>(), createRef<View>()]
-  const cards = new Map<string, View | null>()
+  const landmarks = new Map<string, Landmark>()
 
   /** A view's box on the screen, and the pane's, once both are mounted. */
   function measure(view: View | null): { box: DOMRect; frame: DOMRect } | null {
@@ -50,15 +56,15 @@ export function paneScroll(): PaneScroll {
   }
 
   const controls: PaneControls = {
-    mark: (name, card) => void cards.set(name, card),
+    mark: (name, landmark) => void landmarks.set(name, landmark),
     reveal(name, { animated, focus }) {
-      const card = cards.get(name) ?? null
+      const { card = null, text = null } = landmarks.get(name) ?? {}
       const at = measure(card)
       if (!at) return
       const toShowItsFoot = at.box.bottom + MARGIN - at.frame.bottom
       const toKeepItsHead = at.box.top - PINNED_ROOM - at.frame.top
       scrollBy(Math.max(Math.min(toShowItsFoot, toKeepItsHead), 0), animated)
-      if (focus) moveFocusTo(card)
+      if (focus) moveFocusTo(text)
     },
     locate(view) {
       const at = measure(view)
