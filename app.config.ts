@@ -23,7 +23,11 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: BUNDLE_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: BUNDLE_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: BUNDLE_ID,
     allowBackup: false,

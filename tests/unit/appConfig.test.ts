@@ -39,3 +39,7 @@ test('iOS adopts scenes, without which a build from Xcode 27 is killed at launch
   const { UIApplicationSceneManifest: manifest } = release._internal.modResults.ios.infoPlist
   expect(manifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1)
 })
+
+test('iOS is told that the app uses no non-exempt encryption', () => {
+  expect(release._internal.modResults.ios.infoPlist.ITSAppUsesNonExemptEncryption).toBe(false)
+})
