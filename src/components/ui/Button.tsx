@@ -17,11 +17,10 @@ interface Props {
 
 export default function Button({ label, kind = 'filled', ...pressable }: Props): ReactNode {
   const { box, color } = KINDS[kind]
-  const dimmed = pressable.disabled ? 'opacity-40' : ''
   return (
     <Touchable
       {...pressable}
-      className={`min-h-[46px] max-w-full justify-center rounded-field border px-3 py-1.5 ${box} ${dimmed}`}
+      className={`min-h-[46px] max-w-full justify-center rounded-field border px-3 py-1.5 ${box}`}
     >
       <AppText kind="button" color={color} align="center">
         {label}

@@ -1,10 +1,20 @@
 import { useRef, type ReactNode, type RefObject } from 'react'
-import { Pressable, type GestureResponderEvent, type PressableProps, type View } from 'react-native'
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type View,
+  type ViewStyle,
+} from 'react-native'
 import { useWords } from '@/lib/i18n/words'
 import { acceptPress, noteTouch } from '@/lib/input/presses'
-import { showPressed } from '@/lib/input/pressFeedback'
+import { setOpacity } from '@/lib/input/pressFeedback'
+
+const PRESSED_OPACITY = 0.6
+const DISABLED = { opacity: 0.35 }
 
 interface Props extends PressableProps {
+  style?: ViewStyle
   onPress: () => void
   /** Made to be tapped in quick succession. Any other control takes a double tap as one. */
   repeatable?: boolean
@@ -16,6 +26,8 @@ export default function Touchable({
   onPress,
   repeatable = false,
   onPressOut,
+  disabled,
+  style,
   ref,
   ...pressable
 }: Props): ReactNode {
@@ -34,15 +46,17 @@ export default function Touchable({
       accessibilityLanguage={language}
       onPressIn={(event) => {
         noteTouch(event)
-        showPressed(control.current, true)
+        setOpacity(control.current, PRESSED_OPACITY)
       }}
       onPressOut={(event) => {
-        showPressed(control.current, false)
+        setOpacity(control.current, disabled ? DISABLED.opacity : 1)
         onPressOut?.(event)
       }}
       onPress={press}
       // Without this, VoiceOver presses by faking a touch, which could pass for a double tap.
-      onAccessibilityTap={pressable.disabled ? undefined : () => press()}
+      onAccessibilityTap={disabled ? undefined : () => press()}
+      disabled={disabled}
+      style={disabled ? [style, DISABLED] : style}
       {...pressable}
     />
   )

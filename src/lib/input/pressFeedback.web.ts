@@ -1,3 +1,3 @@
-export function showPressed(control: HTMLElement | null, pressed: boolean): void {
-  control?.style.setProperty('opacity', pressed ? '0.6' : '1')
+export function setOpacity(control: HTMLElement | null, opacity: number): void {
+  control?.style.setProperty('opacity', String(opacity))
 }

@@ -49,9 +49,9 @@ export default function StepButton(props: Props): ReactNode {
       }}
       onPressOut={() => setHeld(false)}
       testID={testID}
-      className={`min-h-touch w-touch items-center justify-center ${disabled ? 'opacity-30' : ''}`}
+      className="min-h-touch w-touch items-center justify-center"
     >
-      <Icon name={icon} color={disabled ? 'muted' : 'accent'} />
+      <Icon name={icon} color="accent" />
     </Touchable>
   )
 }
