@@ -18,7 +18,7 @@ export default function CrashScreen({ resetErrorBoundary }: FallbackProps): Reac
   return (
     <Screen>
       <Pane>
-        <View className="pt-4 wide:w-1/2 wide:pr-gutter">
+        <View className="pt-4">
           <Notice tone="error" title={t('crash.title')} body={t('crash.body')} testID="crash">
             <Button
               label={t('crash.retry')}
@@ -34,6 +34,7 @@ export default function CrashScreen({ resetErrorBoundary }: FallbackProps): Reac
           </Notice>
         </View>
       </Pane>
+      <View className="wide:flex-1" />
     </Screen>
   )
 }
