@@ -18,10 +18,8 @@ export default function ComparisonList({ onPicked }: Props): ReactNode {
 
   return (
     <View testID="comparison" className="flex-row flex-wrap gap-y-2">
-      <View className="w-full">
-        <AppText kind="note" className="pb-1 wide:w-1/2" style={first}>
-          {t('compare.hint')}
-        </AppText>
+      <View className="w-full pb-1 wide:mr-[50%] wide:w-1/2" style={first}>
+        <AppText kind="note">{t('compare.hint')}</AppText>
       </View>
       {compareSystems(config).map(({ system, result }, rank) => (
         <View

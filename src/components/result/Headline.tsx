@@ -15,7 +15,7 @@ const BELOW = { width: '100%' } as const
 /** Puts Raw on Usable's baseline, and keeps the card as tall at either size. */
 const BASELINES = {
   hero: {},
-  longHero: { paddingTop: 7, paddingBottom: 7 },
+  longHero: { marginVertical: 7 },
   raw: { paddingTop: 19 },
 }
 

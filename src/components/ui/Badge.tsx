@@ -20,7 +20,8 @@ export default function Badge({ text, tone, testID }: Props): ReactNode {
       testID={testID}
       kind="strong"
       color={TONES[tone].color}
-      className={`overflow-hidden rounded-md px-2 py-0.5 ${TONES[tone].fill}`}
+      style={{ paddingTop: 2, paddingBottom: 2.01 }}
+      className={`overflow-hidden rounded-md px-2 ${TONES[tone].fill}`}
     >
       {text}
     </AppText>

@@ -11,7 +11,7 @@ interface Props {
 export default function CardHeader({ title, children }: Props): ReactNode {
   return (
     <View className="-my-3 flex-row flex-wrap items-center justify-between gap-x-3">
-      <AppText role="heading" kind="section" className="min-h-touch py-3">
+      <AppText role="heading" kind="section" className="my-[12.5px]">
         {title}
       </AppText>
       {children}

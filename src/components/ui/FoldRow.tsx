@@ -26,7 +26,7 @@ export default function FoldRow({
       testID={testID}
       className={`-mb-3 min-h-touch flex-row items-center gap-2 ${className}`}
     >
-      <AppText kind="strong" className="flex-1 py-2">
+      <AppText kind="strong" className="flex-1 my-2">
         {label}
       </AppText>
       <Icon name={open ? 'up' : 'down'} color="accent" />

@@ -9,7 +9,8 @@ function face(family: keyof typeof FONTS, fontWeight: TextStyle['fontWeight']): 
     Platform.OS === 'web'
       ? { fontFamily: `${family}, sans-serif`, fontWeight }
       : { fontFamily: family }
-  return { ...font, maxWidth: '100%' }
+  // Yoga rounds a text's height up only if it is off the pixel grid.
+  return { ...font, maxWidth: '100%', paddingBottom: 0.01 }
 }
 
 const regular = face('Inter_400Regular', '400')

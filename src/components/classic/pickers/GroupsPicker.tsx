@@ -24,7 +24,7 @@ export default function GroupsPicker({ config, onClose }: PickerProps): ReactNod
       subtitle={t('picker.splitKey')}
       header={
         options.length === 0 && (
-          <AppText testID="no-split" kind="body" className="pb-4">
+          <AppText testID="no-split" kind="body" className="mb-4">
             {t('picker.noSplit', { level: TOPIC_NAMES[level], count: driveCount })}
           </AppText>
         )

@@ -35,7 +35,7 @@ export default function TargetOptions({ config, onPick }: Props): ReactNode {
         <>
           <SizeListSwitch chosen={list} onPick={setList} />
           {shortfall && (
-            <AppText testID="target-out-of-reach" kind="body" className="py-2">
+            <AppText testID="target-out-of-reach" kind="body" className="my-2">
               {shortfall}
             </AppText>
           )}
