@@ -20,7 +20,7 @@ const STOPS = [
   ['the groups picker', 'option-24 classic-groups'],
   ['server sizes', 'option-3 classic-size sizes-server'],
   ['a suggested size', 'custom-size=278.8GB'],
-  ['a refused size', 'custom-size=960 custom-size-apply'],
+  ['a refused size', 'custom-size=960 custom-size-apply custom-size'],
   ['the spares picker', 'custom-size=15.36 custom-size-apply classic-spares'],
   ['spares and lost groups', 'option-2 drive-1 drive-2 drive-3 drive-9 drive-10 drive-11'],
   ['RAID 10 on 24 drives', 'classic-level option-RAID10 drive-1 odds-more'],

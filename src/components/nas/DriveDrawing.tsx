@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { drivesIn } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
+import { useLargeText } from '@/lib/layout/textRoom'
 import { usePanes } from '@/lib/layout/usePanes'
 import { calculatedNas } from '@/stores/nasStore'
 import RoleKey from '../result/RoleKey'
@@ -15,6 +16,7 @@ const MOST_IN_ONE_COLUMN = 10
 export default function DriveDrawing(): ReactNode {
   const { t } = useWords()
   const { twoPanes } = usePanes()
+  const largeText = useLargeText()
   const { config, result } = useStore(calculatedNas)
   const drives = drivesIn(config.bays)
   const { valid, segments } = result
@@ -38,7 +40,7 @@ export default function DriveDrawing(): ReactNode {
             driveTB={sizeTB}
             largestTB={largestTB}
             segments={segments[position]}
-            half={twoPanes && drives.length > MOST_IN_ONE_COLUMN}
+            half={twoPanes && !largeText && drives.length > MOST_IN_ONE_COLUMN}
           />
         ))}
       </View>

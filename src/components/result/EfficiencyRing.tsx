@@ -30,8 +30,8 @@ export default function EfficiencyRing({ efficiency, size, testID }: Props): Rea
     <Spoken style={{ maxWidth: '100%', alignItems: 'center', gap: 2 }}>
       <AppText kind="caption">{t('result.efficiency')}</AppText>
       <View
-        className="items-center justify-center web:aspect-square"
-        style={{ minWidth: size, minHeight: size }}
+        className="items-center justify-center web:aspect-square web:min-w-min"
+        style={{ width: size, minHeight: size }}
       >
         <Svg
           aria-hidden
@@ -49,7 +49,7 @@ export default function EfficiencyRing({ efficiency, size, testID }: Props): Rea
             strokeDasharray={[efficiency * LENGTH, LENGTH]}
           />
         </Svg>
-        <Figure kind="value" style={{ marginHorizontal: 10 }} testID={testID}>
+        <Figure kind="value" style={{ paddingHorizontal: 10 }} testID={testID}>
           {efficiency > 0 && percent(efficiency)}
         </Figure>
       </View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import type { Result } from '@/engine'
 import { resultSummary, sideBySide } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
+import { LARGEST_BAR_SCALE } from '@/lib/layout/metrics'
 import AppText from '../ui/AppText'
 import Emphasis from '../ui/Emphasis'
 
@@ -24,10 +25,17 @@ export default function PinnedResult({ result, reason, name, caution, testID }: 
       aria-label={reason ?? sideBySide([name, resultSummary(words, result), caution])}
       testID={testID}
       kind="note"
+      maxFontSizeMultiplier={LARGEST_BAR_SCALE}
       color={reason ? 'error' : undefined}
       align="center"
     >
-      {!!caution && <AppText kind="strong" color="caution">{`\n${caution}`}</AppText>}
+      {!!caution && (
+        <AppText
+          kind="strong"
+          maxFontSizeMultiplier={LARGEST_BAR_SCALE}
+          color="caution"
+        >{`\n${caution}`}</AppText>
+      )}
     </Emphasis>
   )
 }

@@ -21,7 +21,7 @@ export default function Badge({ text, tone, testID }: Props): ReactNode {
       kind="strong"
       color={TONES[tone].color}
       style={{ paddingTop: 2, paddingBottom: 2.01 }}
-      className={`overflow-hidden rounded-md px-2 ${TONES[tone].fill}`}
+      className={`shrink overflow-hidden rounded-md px-2 ${TONES[tone].fill}`}
     >
       {text}
     </AppText>

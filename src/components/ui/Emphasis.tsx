@@ -18,7 +18,9 @@ export default function Emphasis({
   return (
     <AppText {...rest}>
       {before}
-      <AppText kind={strongKind}>{strong}</AppText>
+      <AppText kind={strongKind} maxFontSizeMultiplier={rest.maxFontSizeMultiplier}>
+        {strong}
+      </AppText>
       {after}
       {children}
     </AppText>

@@ -9,7 +9,7 @@ export const GUTTER = 48
 export const SIDE_MARGIN = 16
 export const TOUCH_SIZE = 44
 
-/** Tabs and a sheet's title cannot scroll, so their text stops growing here, as the system's does. */
+/** Text that cannot scroll away, such as a tab's, stops growing here, as the system's does. */
 export const LARGEST_BAR_SCALE = 1.5
 
 /** A card's padding and border, on one side. */

@@ -37,7 +37,7 @@ function spills(view) {
 function textFaults(view, { fontScale, platform }) {
   const { box, props } = view
   const padding = (...sides) => sides.reduce((sum, side) => sum + (props[`padding${side}`] ?? 0), 0)
-  const room = box.width - padding('Left', 'Right')
+  const room = box.width - padding('Left', 'Right', 'Horizontal', 'Horizontal')
   const shrinks = props.numberOfLines === 1
   const { width, height, lines, broken } = setInLines(
     wordsOf(view.node, fontScale),
@@ -60,6 +60,8 @@ export function layoutFaults(user) {
   const { width, height, insets } = device.window
   const { views } = user
   const frames = new Map(views.map((view) => [view, surface.frameOf(view)]))
+  // Above a keyboard, a suggested size may take the room of the list that it answers.
+  const suggesting = editing && user.sees('size-suggestion')
   const marks = views.filter(isMark)
   const scrolls = new Map(views.map((view) => [view, scrollOf(view)]))
 
@@ -104,7 +106,9 @@ export function layoutFaults(user) {
             isControl(view) &&
             (box.height < 43.5 || box.width < (props.role === 'switch' ? 23.5 : 43.5)),
           'no room to scroll':
-            isScroll(view) && box.height < Math.min(children[0].box.height, 44) - SLACK,
+            isScroll(view) &&
+            !suggesting &&
+            box.height < Math.min(children[0].box.height, 44) - SLACK,
           'out of view': view.tag === editing?.tag && !user.hasInView(props.testID),
           ...(isText(view) && textFaults(view, device)),
           ...((isMark(view) || isControl(view)) && placeFaults(view)),
