@@ -27,6 +27,7 @@ export default function Stepper(props: Props): ReactNode {
   const { label, share, value, range, onStep, onOpen, repeatsDown = true, testID } = props
   const { t } = useWords()
   const opener = useRef<View>(null)
+  const [atMin, atMax] = [value <= range.min, value >= range.max]
 
   const increase = t('action.increase', { name: label })
   const decrease = t('action.decrease', { name: label })
@@ -45,8 +46,11 @@ export default function Stepper(props: Props): ReactNode {
           ...(onOpen && Platform.OS === 'android' ? [{ name: 'activate' }] : []),
         ],
         onAccessibilityTap: open,
-        onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
-          actionName === 'activate' ? open() : onStep(actionName === 'increment' ? 1 : -1),
+        onAccessibilityAction: ({ nativeEvent: { actionName } }) => {
+          if (actionName === 'activate') open()
+          if (actionName === 'increment' && !atMax) onStep(1)
+          if (actionName === 'decrement' && !atMin) onStep(-1)
+        },
       }
   const valueText = <AppText kind="value">{value}</AppText>
 
@@ -61,7 +65,7 @@ export default function Stepper(props: Props): ReactNode {
         <StepButton
           icon="minus"
           label={decrease}
-          disabled={value <= range.min}
+          disabled={atMin}
           repeats={repeatsDown}
           onStep={() => onStep(-1)}
           testID={`${testID}-down`}
@@ -85,7 +89,7 @@ export default function Stepper(props: Props): ReactNode {
         <StepButton
           icon="plus"
           label={increase}
-          disabled={value >= range.max}
+          disabled={atMax}
           repeats
           onStep={() => onStep(1)}
           testID={`${testID}-up`}
