@@ -30,13 +30,13 @@ export default function SelectField<Picker>(props: Props<Picker>): ReactNode {
         aria-label={t('field.spoken', { label, value })}
         onPress={() => onOpen(picker, field)}
         testID={testID}
-        className={`min-h-[46px] flex-row items-center rounded-field border border-border bg-field ${narrow ? 'pl-1.5 pr-0.5 roomy:pl-2.5 roomy:pr-1.5' : 'gap-2 pl-3 pr-2'}`}
+        className={`min-h-[46px] flex-row items-center rounded-field border border-border bg-field ${narrow ? 'pl-1 roomy:pl-2.5 roomy:pr-1.5' : 'gap-2 pl-3 pr-2'}`}
       >
         {icon && <Icon name={icon} color="accent" />}
         <AppText kind={narrow && width < ROOMY_WIDTH ? 'strong' : 'value'} className="shrink grow">
           {value}
         </AppText>
-        <Icon name="down" color="secondary" size={narrow ? 16 : 20} />
+        <Icon name="down" color="secondary" size={narrow ? 15 : 20} />
       </Touchable>
     </Field>
   )
