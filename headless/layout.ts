@@ -75,8 +75,9 @@ function measurer(node: ShadowNode, fontScale: number): MeasureFunction {
   const unwrapped = setInLines(words, Infinity)
   return (room) => {
     // The room is NaN where there is no limit.
-    if (!(unwrapped.width > room)) return { width: toPixel(unwrapped.width), height: toPixel(unwrapped.height) }
-    return { width: room, height: toPixel((node.props.numberOfLines === 1 ? unwrapped : setInLines(words, room)).height) }
+    if (!(unwrapped.width > room))
+      return { width: toPixel(unwrapped.width), height: toPixel(unwrapped.height) }
+    return { width: room, height: toPixel(setInLines(words, room).height) }
   }
 }
 
@@ -87,7 +88,8 @@ interface Entry {
   box?: Box
 }
 
-const partsOf = (node: ShadowNode): ShadowNode[] => (isText(node) || isInput(node) || isDrawing(node) ? [] : node.children)
+const partsOf = (node: ShadowNode): ShadowNode[] =>
+  isText(node) || isInput(node) || isDrawing(node) ? [] : node.children
 
 /** Lays trees out as React Native does: with all of Yoga's errata, and only where they changed. */
 export function layoutEngine(yoga: Yoga, device: Device): (root: ShadowNode) => View {
@@ -111,7 +113,9 @@ export function layoutEngine(yoga: Yoga, device: Device): (root: ShadowNode) => 
       entry.yoga.setMeasureFunc(measurer(node, device.fontScale))
       entry.yoga.markDirty()
     }
-    const children = partsOf(node).filter((child) => !isModal(child)).map(update)
+    const children = partsOf(node)
+      .filter((child) => !isModal(child))
+      .map(update)
     if (!shallow(children, entry.children)) {
       entry.children.forEach((child) => entry.yoga.removeChild(child))
       children.forEach((child, index) => entry.yoga.insertChild(child, index))

@@ -86,6 +86,7 @@ export class Phone {
 
   boot(bundle: Script): void {
     Object.assign(this.realm, hostGlobals(this, this.realm))
+    this.realm.Date.now = (): number => this.clock.now
     this.run(AS_ON_HERMES)
     this.run(bundle)
     this.clock.after(() =>

@@ -14,7 +14,7 @@ export default function NeverShorter({ until, children }: Props): ReactNode {
   const shape = `${until} in ${width} at ${fontScale}`
   const [minHeight, measure] = useTallest(shape)
   return (
-    <View style={{ minHeight }}>
+    <View testID="held-height" style={{ minHeight }}>
       {/* Keyed, since a view that keeps its height reports no layout. */}
       <View key={shape} onLayout={measure} className="absolute inset-0" />
       {children}

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test'
 import { launch } from '../../../headless/phone'
 import { User } from '../../../headless/user'
+import { isText, textIn } from '../../../headless/views'
 
 export { expect }
 export { WINDOWS } from '../../../headless/devices'
@@ -10,11 +11,19 @@ export const ON_NAS = { tab: 'nas', language: 'system' }
 /** Every test also fails on an error or a warning in any app that it opened. */
 export const test = base.extend({
   open: async ({}, provide) => {
-    const phones = []
+    const problems = []
     await provide(async (options) => {
-      phones.push(await launch({ timeoutMs: 20_000, ...options }))
-      return new User(phones.at(-1))
+      const phone = await launch({ timeoutMs: 20_000, ...options })
+      problems.push(phone.problems)
+      return new User(phone)
     })
-    expect(phones.flatMap((phone) => phone.problems)).toEqual([])
+    expect(problems.flat()).toEqual([])
   },
 })
+
+export const recordsOf = ({ phone }) =>
+  Object.fromEntries(
+    [...phone.stored].map(([key, json]) => [key.slice('v1/'.length), JSON.parse(json)]),
+  )
+
+export const wordsOn = (user) => user.views.filter(isText).map(textIn).join('|')
