@@ -13,6 +13,10 @@ function merge(props: Props, changes: Props): Props {
 /** What React's renderer calls to build and commit its tree. */
 export function uiManager(phone: Phone): object {
   const { surface, clock } = phone
+  const withProps = (node: ShadowNode, changes: Props): ShadowNode => {
+    if ('opacity' in changes) phone.opacities.delete(node.tag)
+    return { ...node, props: merge(node.props, changes) }
+  }
   return {
     createNode(
       tag: number,
@@ -25,15 +29,9 @@ export function uiManager(phone: Phone): object {
       return { tag, name, handle, props: merge({}, props), children: [] }
     },
     cloneNodeWithNewChildren: (node: ShadowNode) => ({ ...node, children: [] }),
-    cloneNodeWithNewProps: (node: ShadowNode, props: Props) => ({
-      ...node,
-      props: merge(node.props, props),
-    }),
-    cloneNodeWithNewChildrenAndProps: (node: ShadowNode, props: Props) => ({
-      ...node,
-      props: merge(node.props, props),
-      children: [],
-    }),
+    cloneNodeWithNewProps: withProps,
+    cloneNodeWithNewChildrenAndProps: (node: ShadowNode, changes: Props) =>
+      withProps({ ...node, children: [] }, changes),
     createChildSet: () => [],
     appendChild: (parent: ShadowNode, child: ShadowNode) => parent.children.push(child),
     appendChildToSet: (set: ShadowNode[], child: ShadowNode) => set.push(child),
@@ -73,6 +71,6 @@ export function nativeDom(phone: Phone): object {
       const [x, y, width, height] = frameOf(node)
       done(0, 0, width, height, x, y)
     },
-    setNativeProps: ({ tag }: ShadowNode, props: Props) => phone.nativeProps.set(tag, props),
+    setNativeProps: ({ tag }: ShadowNode, props: Props) => phone.opacities.set(tag, props.opacity),
   }
 }

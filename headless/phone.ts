@@ -61,8 +61,8 @@ export class Phone {
   /** Errors and warnings. */
   readonly problems: string[] = []
   readonly announced: string[] = []
-  /** What was set on a view without a render, by its tag. */
-  readonly nativeProps = new Map<number, object>()
+  /** Set on views without a render, by tag, until React sets another. */
+  readonly opacities = new Map<number, unknown>()
   readerFocus?: View
   statusBar?: string
   /** The field that has the keyboard. */

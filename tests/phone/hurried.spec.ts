@@ -60,7 +60,8 @@ test('a control dims while it is held, with no redraw, and stays dim if that dis
 }) => {
   const user = await open({ records: { classic: classic('RAID6', 22) } })
   const { phone } = user
-  const opacity = () => phone.nativeProps.get(user.find('classic-drives-up').tag).opacity
+  const opacity = ({ tag, props } = user.find('classic-drives-up')) =>
+    phone.opacities.get(tag) ?? props.opacity
   const drawn = phone.surface.mounted
   user.press(user.aimAt('classic-drives-up'), () => {
     expect([opacity(), phone.surface.mounted === drawn]).toEqual([0.6, true])
