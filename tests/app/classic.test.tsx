@@ -45,11 +45,11 @@ test('a large rebuild has a badge, and a wide group regroups in one tap', async 
 
 test('the tiles stay alive through an invalid count and a regrouping', async () => {
   await launchWith('RAID10', 24)
-  const tile = byId('drive-9')
+  const tile = byId('drive-1')
   await tap(
     'classic-drives-down classic-drives-up classic-level option-RAID60 classic-groups option-3',
   )
-  expect(byId('drive-9')).toBe(tile)
+  expect(byId('drive-1')).toBe(tile)
 })
 
 test('RAID 6 on twelve drives of 8.909 TiB shows 89.09 TiB', async () => {

@@ -22,7 +22,7 @@ export type Cell = Span &
 
 /** Captions and tiles as one flat list, so that a tile outlives a change of group. */
 export function layOutStrip(
-  { groups, width }: Geometry,
+  { groups, width, tolerance }: Geometry,
   spares: number,
   room: number,
   fontScale: number,
@@ -45,6 +45,11 @@ export function layOutStrip(
   const loneRow = abreast * columns === groups * width
   const tileSpan = loneRow ? { width: percent(narrowest), grows: true } : { width: tile }
 
+  // Counted within its role, so that a tile that moves keeps its pattern, which is slow to draw.
+  const data = width - tolerance
+  const keyOf = (group: number, place: number): string =>
+    place < data ? `data${group * data + place}` : `redundant${group * tolerance + place - data}`
+
   const cells: Cell[] = []
   for (let first = 0; first < groups; first += abreast) {
     const row = countsIn({ min: first, max: Math.min(first + abreast, groups) - 1 })
@@ -54,13 +59,13 @@ export function layOutStrip(
     for (const group of groups > 1 && width > 2 ? row : []) {
       const rest = 99.9 - (row.length - 1) * (groupSpan + groupGap)
       const span = { width: group === row.at(-1) ? rest : groupSpan, indent: indentOf(group) }
-      cells.push({ kind: 'caption', key: `${first * width}+${group - first}`, group, ...span })
+      cells.push({ kind: 'caption', key: `group${group}`, group, ...span })
     }
     for (const group of row) {
       for (let place = 0; place < width; place++) {
         const index = group * width + place
         const indent = place % columns === 0 ? indentOf(group) : gap
-        cells.push({ kind: 'drive', key: `drive${index}`, index, indent, ...tileSpan })
+        cells.push({ kind: 'drive', key: keyOf(group, place), index, indent, ...tileSpan })
       }
     }
   }
