@@ -30,7 +30,7 @@ export default {
     },
     extend: {
       spacing: { touch: `${TOUCH_SIZE}px`, gutter: `${GUTTER / 2}px` },
-      borderRadius: { field: '10px', card: '12px', sheet: '20px' },
+      borderRadius: { field: '10px', sheet: '20px' },
     },
   },
   plugins: [

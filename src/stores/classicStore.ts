@@ -17,16 +17,18 @@ export const useClassicStore = create<ClassicConfig>(() => ({
   groupCount: 1,
 }))
 
-export const calculatedClassic = derive(useClassicStore, (config) => {
-  const result = calculateClassic(config)
-  // While the setup is invalid, the cards that describe an array are stowed, drawn for its fix.
-  const drawn = nearestValid(config)
-  return {
-    config,
-    result,
-    drawn: { ...drawn, result: result.valid ? result : calculateClassic(drawn.config) },
-  }
-})
+export const calculatedClassic = derive(useClassicStore, (config) => ({
+  config,
+  result: calculateClassic(config),
+}))
+
+const validSetup = derive(useClassicStore, (config) => nearestValid(config).config)
+
+/** While the setup is invalid, the cards that describe an array are stowed, drawn for its fix. */
+export const drawnArray = derive(validSetup, (config) => ({
+  ...nearestValid(config),
+  result: calculateClassic(config),
+}))
 
 export function changeClassic(changes: Partial<ClassicConfig>): void {
   const config = useClassicStore.getState()

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand'
+import { shallow } from 'zustand/shallow'
 
 type ReadonlyStore<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>
 
@@ -8,6 +9,9 @@ export function derive<Source, Derived>(
   calculate: (state: Source) => Derived,
 ): ReadonlyStore<Derived> {
   const derived = createStore(() => calculate(source.getState()))
-  source.subscribe((state) => derived.setState(calculate(state), true))
+  source.subscribe((state) => {
+    const next = calculate(state)
+    if (!shallow(next, derived.getState())) derived.setState(next, true)
+  })
   return derived
 }

@@ -1,6 +1,6 @@
 import { create } from 'zustand'
 import { assessFailures } from '@/engine'
-import { calculatedClassic } from './classicStore'
+import { calculatedClassic, drawnArray } from './classicStore'
 import { derive } from './derive'
 
 /** The drives that the user has failed on Classic, counted from 0. Never stored. */
@@ -8,7 +8,7 @@ export const useFailedDrivesStore = create<number[]>(() => [])
 
 /** What the failed drives have done to the array, or null while none has failed. */
 export const failureOutcome = derive(useFailedDrivesStore, (failed) => {
-  const { geometry } = calculatedClassic.getState().drawn
+  const { geometry } = drawnArray.getState()
   return failed.length > 0 ? assessFailures(geometry, failed) : null
 })
 

@@ -8,6 +8,7 @@ export interface Need extends Entry {
 /** What the user has asked of Target, so that levels can be compared on it. Never stored. */
 export const useTargetStore = create<Need | null>(() => null)
 
-export function setNeed(need: Need): void {
-  useTargetStore.setState(need, true)
+/** `first` is what the sheet showed before the user had changed anything. */
+export function changeNeed(first: Need, changes: Partial<Need>): void {
+  useTargetStore.setState((need) => ({ ...(need ?? first), ...changes }), true)
 }

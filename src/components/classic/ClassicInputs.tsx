@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { canRebuild, DRIVE_RANGE, hasGroups, sparesOf } from '@/engine'
+import { canRebuild, DRIVE_RANGE, hasGroups } from '@/engine'
 import { sparesName, splitName } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import type { OpenPicker } from '@/lib/input/usePicker'
@@ -24,7 +24,7 @@ export default function ClassicInputs({ oneRow, onOpen }: Props): ReactNode {
   const words = useWords()
   const { t, driveSize } = words
   const config = useClassicStore()
-  const { level, driveSizeTB, driveCount } = config
+  const { level, driveSizeTB, driveCount, spareCount = 0 } = config
   const shares = oneRow ? ONE_ROW : TWO_ROWS
   const grouped = hasGroups(level)
 
@@ -72,7 +72,7 @@ export default function ClassicInputs({ oneRow, onOpen }: Props): ReactNode {
             label={t('field.spares')}
             share={grouped ? shares.rest / 2 : shares.rest}
             narrow={grouped}
-            value={sparesName(words, sparesOf(config))}
+            value={sparesName(words, spareCount)}
             picker="spares"
             onOpen={onOpen}
             testID="classic-spares"

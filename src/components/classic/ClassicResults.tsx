@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
-import { keepsOtherDrives, LEVEL_RULES } from '@/engine'
+import { hasGroups, keepsOtherDrives, LEVEL_RULES } from '@/engine'
 import { calculatedClassic } from '@/stores/classicStore'
 import ResultCard from '../result/ResultCard'
 import WideRaidzNotice from '../result/WideRaidzNotice'
 import Stowable from '../ui/Stowable'
+import ArrayCards from './ArrayCards'
 import ClassicErrorNotice from './ClassicErrorNotice'
 import RebuildNotice from './RebuildNotice'
 import RegroupButton from './RegroupButton'
-import SpeedCard from './SpeedCard'
-import DriveStrip from './strip/DriveStrip'
 
 export default function ClassicResults(): ReactNode {
-  const { config, result, drawn } = useStore(calculatedClassic)
-  const { groups, width, tolerance } = drawn.geometry
+  const { config, result } = useStore(calculatedClassic)
 
   return (
     <>
@@ -25,18 +23,7 @@ export default function ClassicResults(): ReactNode {
       />
       {result.error && <ClassicErrorNotice config={config} error={result.error} />}
       <Stowable stowed={!result.valid}>
-        <DriveStrip
-          config={drawn.config}
-          geometry={drawn.geometry}
-          segments={drawn.result.segments}
-        />
-        <SpeedCard
-          level={config.level}
-          driveSizeTB={config.driveSizeTB}
-          groups={groups}
-          width={width}
-          tolerance={tolerance}
-        />
+        <ArrayCards />
       </Stowable>
       {result.warnings.map((warning) =>
         warning.code === 'WIDE_RAIDZ' ? (
@@ -44,7 +31,11 @@ export default function ClassicResults(): ReactNode {
             {warning.fixAction && <RegroupButton setup={warning.fixAction} />}
           </WideRaidzNotice>
         ) : (
-          <RebuildNotice key="rebuild" risk={warning} groupCount={groups} />
+          <RebuildNotice
+            key="rebuild"
+            risk={warning}
+            groupCount={hasGroups(config.level) ? config.groupCount : 1}
+          />
         ),
       )}
     </>

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { LEVEL_RULES, workingOf, ZFS_RESERVE_DIVISOR as divisor, type Drives } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
-import { calculatedClassic } from '@/stores/classicStore'
+import { drawnArray } from '@/stores/classicStore'
 import AppText from '../ui/AppText'
 import RaidzWorking from './RaidzWorking'
 import WorkingLine, { IN_TIB } from './WorkingLine'
 
 export default function WorkingLines(): ReactNode {
   const { t, tb, tib, driveSize } = useWords()
-  const { drawn } = useStore(calculatedClassic)
+  const drawn = useStore(drawnArray)
   const { level, driveCount, driveSizeTB } = drawn.config
   const { reportedTiB, zfsEstimateTiB } = drawn.result
   const { raw, spare, redundant, usable, zfs } = workingOf(drawn.config, drawn.geometry)

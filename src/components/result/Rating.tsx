@@ -2,10 +2,12 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { countsIn, TOP_RATING } from '@/engine'
 import { useWords } from '@/lib/i18n/words'
+import { usePalette } from '@/lib/theme/usePalette'
 import AppText from '../ui/AppText'
 import Spoken from '../ui/Spoken'
 
 const STEPS = countsIn({ min: 1, max: TOP_RATING })
+const PIP = { width: 20, height: 6, borderRadius: 3 }
 
 interface Props {
   label: string
@@ -14,6 +16,7 @@ interface Props {
 
 export default function Rating({ label, rating }: Props): ReactNode {
   const { t } = useWords()
+  const { data, border } = usePalette()
   return (
     <Spoken
       role="img"
@@ -27,7 +30,8 @@ export default function Rating({ label, rating }: Props): ReactNode {
         {STEPS.map((step) => (
           <View
             key={step}
-            className={`h-1.5 w-5 rounded-full ${step <= rating ? 'bg-data' : 'bg-border'}`}
+            cssInterop={false}
+            style={{ ...PIP, backgroundColor: step <= rating ? data : border }}
           />
         ))}
       </View>

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import type { Role } from '@/engine'
 import { usePalette } from '@/lib/theme/usePalette'
@@ -10,7 +10,7 @@ interface Props {
   name: string
 }
 
-function RoleSwatch({ role, name }: Props): ReactNode {
+export default function RoleSwatch({ role, name }: Props): ReactNode {
   const palette = usePalette()
   return (
     <View className="max-w-full flex-row items-center gap-1.5">
@@ -23,5 +23,3 @@ function RoleSwatch({ role, name }: Props): ReactNode {
     </View>
   )
 }
-
-export default memo(RoleSwatch)

@@ -1,27 +1,29 @@
 import type { ReactNode, Ref } from 'react'
 import { View } from 'react-native'
+import { CARD_INSET } from '@/lib/layout/metrics'
+import { usePalette } from '@/lib/theme/usePalette'
 import AppText from './AppText'
 
-const TONES = {
-  plain: 'border-border bg-card',
-  caution: 'border-caution bg-caution-tint',
-  error: 'border-error bg-error-tint',
-}
+const CARD = { flexGrow: 1, gap: 8, padding: CARD_INSET - 1, borderWidth: 1, borderRadius: 12 }
 
 interface Props {
   title?: string
-  tone?: keyof typeof TONES
+  tone?: 'caution' | 'error'
   testID?: string
   ref?: Ref<View>
   children: ReactNode
 }
 
-export default function Card({ title, tone = 'plain', testID, ref, children }: Props): ReactNode {
+export default function Card({ title, tone, testID, ref, children }: Props): ReactNode {
+  const palette = usePalette()
+  const borderColor = palette[tone ?? 'border']
+  const backgroundColor = tone ? palette[`${tone}-tint`] : palette.card
   return (
     <View
       ref={ref}
       testID={testID}
-      className={`grow gap-2 rounded-card border p-3.5 ${TONES[tone]}`}
+      cssInterop={false}
+      style={{ ...CARD, borderColor, backgroundColor }}
     >
       {title !== undefined && (
         <AppText role="heading" kind="section">

@@ -4,7 +4,7 @@ import { FREE_SHARE, sizeListOf } from '@/engine'
 import type { ClassicConfig } from '@/engine'
 import { announce } from '@/lib/a11y/screenReader'
 import { useWords } from '@/lib/i18n/words'
-import { setNeed, useTargetStore } from '@/stores/targetStore'
+import { changeNeed, useTargetStore } from '@/stores/targetStore'
 import AppText from '../../ui/AppText'
 import AmountField from '../../ui/fields/AmountField'
 import Toggle from '../../ui/fields/Toggle'
@@ -20,7 +20,8 @@ interface Props {
 export default function TargetOptions({ config, onPick }: Props): ReactNode {
   const words = useWords()
   const { t, percent } = words
-  const need = useTargetStore() ?? currentNeed(words, config)
+  const [first] = useState(() => currentNeed(words, config))
+  const need = useTargetStore() ?? first
   const [list, setList] = useState(sizeListOf(config.driveSizeTB))
   const { options, error, shortfall } = answerNeed(words, config, need, list)
 
@@ -49,14 +50,14 @@ export default function TargetOptions({ config, onPick }: Props): ReactNode {
           entry={need}
           units={['TB', 'TiB']}
           error={error}
-          onChange={(entry) => setNeed({ ...need, ...entry })}
+          onChange={(entry) => changeNeed(first, entry)}
           onSubmit={Keyboard.dismiss}
           testID="target-amount"
         >
           <Toggle
             label={t('target.headroom', { share: percent(FREE_SHARE) })}
             on={need.headroom}
-            onChange={(headroom) => setNeed({ ...need, headroom })}
+            onChange={(headroom) => changeNeed(first, { headroom })}
             testID="target-headroom"
           />
         </AmountField>

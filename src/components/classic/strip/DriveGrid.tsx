@@ -22,7 +22,7 @@ export default function DriveGrid({ geometry, segments, lostGroups }: Props): Re
 
   // Two views: a phone breaks the inner row by percentages of the outer one.
   return (
-    <View>
+    <View cssInterop={false}>
       <View className="flex-row flex-wrap items-start gap-y-1">
         {cells.map((cell) => {
           const span = { width: cell.width, indent: cell.indent, grows: cell.grows }

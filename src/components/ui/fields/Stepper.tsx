@@ -12,6 +12,7 @@ import StepButton from './StepButton'
 
 const IS_WEB = Platform.OS === 'web'
 const VALUE_BOX = 'min-w-touch grow flex-row items-center gap-0.5 justify-center'
+const CHEVRON = <Icon name="down" color="secondary" size={16} />
 
 interface Props extends FieldProps {
   value: number
@@ -79,7 +80,7 @@ export default function Stepper(props: Props): ReactNode {
             className={`${VALUE_BOX} border-x border-border`}
           >
             {valueText}
-            <Icon name="down" color="secondary" size={16} />
+            {CHEVRON}
           </Touchable>
         ) : (
           <View testID={testID} className={VALUE_BOX}>

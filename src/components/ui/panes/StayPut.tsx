@@ -32,7 +32,7 @@ export default class StayPut extends Component<Props> {
 
   render(): ReactNode {
     return (
-      <View ref={this.view} collapsable={false}>
+      <View cssInterop={false} ref={this.view} collapsable={false}>
         {this.props.children}
       </View>
     )
