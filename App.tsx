@@ -6,6 +6,7 @@ import type { ReactNode } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { useColorScheme } from 'react-native'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import PickerHost from '@/components/ui/sheet/PickerHost'
 import WordsProvider from '@/lib/i18n/WordsProvider'
 import TextRoomProvider from '@/lib/layout/TextRoomProvider'
 import { FONTS } from '@/lib/theme/fonts'
@@ -35,7 +36,9 @@ export default function App({ storage = deviceStorage }: Props): ReactNode {
         <WordsProvider choice={language}>
           <TextRoomProvider>
             <ErrorBoundary FallbackComponent={CrashScreen} onError={() => hideSplash()}>
-              <RootStack onReady={hideSplash} />
+              <PickerHost>
+                <RootStack onReady={hideSplash} />
+              </PickerHost>
             </ErrorBoundary>
           </TextRoomProvider>
         </WordsProvider>

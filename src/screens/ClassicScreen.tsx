@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { CLASSIC_ANNOUNCEMENT } from '@/components/classic/announcement'
 import ClassicInfoPane from '@/components/classic/ClassicInfoPane'
 import ClassicInputs from '@/components/classic/ClassicInputs'
-import ClassicPicker, { type ClassicPickerName } from '@/components/classic/ClassicPicker'
+import ClassicPicker from '@/components/classic/ClassicPicker'
 import ClassicPinned from '@/components/classic/ClassicPinned'
 import ClassicResults from '@/components/classic/ClassicResults'
 import ClassicTitle from '@/components/classic/ClassicTitle'
@@ -20,39 +20,34 @@ import { usePanes } from '@/lib/layout/usePanes'
 export default function ClassicScreen(): ReactNode {
   const { twoPanes } = usePanes()
   const { topic, show, hide } = useInfoPane()
-  const { shown, open, close } = usePicker<ClassicPickerName>()
+  const open = usePicker(ClassicPicker)
   useAnnouncement(CLASSIC_ANNOUNCEMENT)
 
   const title = <ClassicTitle onTarget={(opener) => open('target', opener)} onInfo={show} />
 
-  return (
-    <>
-      {twoPanes ? (
-        <Screen>
-          {topic ? (
-            <ClassicInfoPane onBack={hide} />
-          ) : (
-            <Pane>
-              {title}
-              <Card>
-                <ClassicInputs onOpen={open} />
-              </Card>
-              <WorkingCard />
-            </Pane>
-          )}
-          <ResultsPane pinned={<ClassicPinned />}>
-            <ClassicResults />
-          </ResultsPane>
-        </Screen>
+  return twoPanes ? (
+    <Screen>
+      {topic ? (
+        <ClassicInfoPane onBack={hide} />
       ) : (
-        <Screen>
-          <DockedPane title={title} onOpen={open}>
-            <ClassicResults />
-            <WorkingCard folds />
-          </DockedPane>
-        </Screen>
+        <Pane>
+          {title}
+          <Card>
+            <ClassicInputs onOpen={open} />
+          </Card>
+          <WorkingCard />
+        </Pane>
       )}
-      {shown && <ClassicPicker name={shown} onClose={close} />}
-    </>
+      <ResultsPane pinned={<ClassicPinned />}>
+        <ClassicResults />
+      </ResultsPane>
+    </Screen>
+  ) : (
+    <Screen>
+      <DockedPane title={title} onOpen={open}>
+        <ClassicResults />
+        <WorkingCard folds />
+      </DockedPane>
+    </Screen>
   )
 }

@@ -24,7 +24,7 @@ export default function LearnScreen(): ReactNode {
   const { twoPanes } = usePanes()
   const { topic: chosen, show } = useInfoPane()
   const topic = twoPanes ? (chosen ?? LEVELS[0]) : undefined
-  const { shown, open, close } = usePicker<'language'>()
+  const open = usePicker<'language'>(LanguagePicker)
 
   return (
     <Screen>
@@ -47,7 +47,6 @@ export default function LearnScreen(): ReactNode {
         <Disclaimers />
       </Pane>
       {topic && <InfoPane key={topic} topic={topic} />}
-      {shown && <LanguagePicker onClose={close} />}
     </Screen>
   )
 }

@@ -9,7 +9,7 @@ import DriveDrawing from '@/components/nas/DriveDrawing'
 import NasAdvice from '@/components/nas/NasAdvice'
 import NasErrorNotice from '@/components/nas/NasErrorNotice'
 import NasInputs from '@/components/nas/NasInputs'
-import NasPicker, { type NasPickerName } from '@/components/nas/NasPicker'
+import NasPicker from '@/components/nas/NasPicker'
 import NasPinned from '@/components/nas/NasPinned'
 import NasResultCard from '@/components/nas/NasResultCard'
 import UpgradeCard from '@/components/nas/UpgradeCard'
@@ -31,7 +31,7 @@ export default function NasScreen(): ReactNode {
   const system = useNasStore((config) => config.system)
   const { twoPanes } = usePanes()
   const { topic, show, hide } = useInfoPane()
-  const { shown, open, close } = usePicker<NasPickerName>()
+  const open = usePicker(NasPicker)
   useAnnouncement(NAS_ANNOUNCEMENT)
 
   const title = <TabTitle tab="nas" topic={system} onInfo={show} />
@@ -54,39 +54,34 @@ export default function NasScreen(): ReactNode {
     </>
   )
 
-  return (
-    <>
-      {twoPanes ? (
-        <Screen>
-          {topic ? (
-            <InfoPane topic={system} onBack={hide} />
-          ) : (
-            <Pane>
-              {title}
-              <NasInputs onOpen={open} />
-              <BayGrid onOpen={open} />
-              {actions}
-            </Pane>
-          )}
-          <ResultsPane pinned={<NasPinned />}>
-            <NasResultCard />
-            <NasErrorNotice />
-            {findings}
-          </ResultsPane>
-        </Screen>
+  return twoPanes ? (
+    <Screen>
+      {topic ? (
+        <InfoPane topic={system} onBack={hide} />
       ) : (
-        <Screen>
-          <ResultsPane title={title} pinned={<NasPinned />}>
-            <NasResultCard />
-            <NasInputs onOpen={open} />
-            <NasErrorNotice />
-            <BayGrid onOpen={open} />
-            {findings}
-            {actions}
-          </ResultsPane>
-        </Screen>
+        <Pane>
+          {title}
+          <NasInputs onOpen={open} />
+          <BayGrid onOpen={open} />
+          {actions}
+        </Pane>
       )}
-      {shown !== undefined && <NasPicker name={shown} onClose={close} />}
-    </>
+      <ResultsPane pinned={<NasPinned />}>
+        <NasResultCard />
+        <NasErrorNotice />
+        {findings}
+      </ResultsPane>
+    </Screen>
+  ) : (
+    <Screen>
+      <ResultsPane title={title} pinned={<NasPinned />}>
+        <NasResultCard />
+        <NasInputs onOpen={open} />
+        <NasErrorNotice />
+        <BayGrid onOpen={open} />
+        {findings}
+        {actions}
+      </ResultsPane>
+    </Screen>
   )
 }
