@@ -26,7 +26,7 @@ export function uiManager(phone: Phone): object {
       handle: unknown,
     ): ShadowNode {
       phone.nodesCreated++
-      return { tag, name, handle, props: merge({}, props), children: [] }
+      return { tag, name, handle, props: props ?? {}, children: [] }
     },
     cloneNodeWithNewChildren: (node: ShadowNode) => ({ ...node, children: [] }),
     cloneNodeWithNewProps: withProps,

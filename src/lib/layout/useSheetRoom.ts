@@ -14,12 +14,18 @@ const useKeyboardTop = create<number>((set) => {
 interface SheetRoom {
   /** A field fixed under the options would leave them no room, so it scrolls above them. */
   fieldScrolls: boolean
+  typing: boolean
   /** The keyboard leaves room only for the field and the options. */
   cramped: boolean
 }
 
 export function useSheetRoom(): SheetRoom {
   const { height, fontScale } = useWindowDimensions()
+  const keyboardTop = useKeyboardTop()
   const needed = COMFORTABLE_HEIGHT * fontScale
-  return { fieldScrolls: useLargeText() || height < needed, cramped: useKeyboardTop() < needed }
+  return {
+    fieldScrolls: useLargeText() || height < needed,
+    typing: keyboardTop < Infinity,
+    cramped: keyboardTop < needed,
+  }
 }

@@ -24,10 +24,10 @@ export interface OptionListProps<Value> {
 
 export default function OptionList<Value>(props: OptionListProps<Value>): ReactNode {
   const { options, chosen, columns, header, field, onPick } = props
-  const { fieldScrolls, cramped } = useSheetRoom()
+  const { fieldScrolls, typing } = useSheetRoom()
   const { scrolling, onOptionsLayout, onChosenLayout, moreAbove, moreBelow, turnPage } =
     useListScroll(field && fieldScrolls ? 'top' : 'chosen')
-  const cued = (moreAbove || moreBelow) && !cramped
+  const cued = (moreAbove || moreBelow) && !typing
   const longest = longestOf(options.map(({ name }) => name))
   const cell = useCellStyle(longest, columns ?? 1, usePanes().resultsWidth)
 

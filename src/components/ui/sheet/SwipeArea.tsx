@@ -20,7 +20,9 @@ export default function SwipeArea({ onMove, onRelease, children }: SwipeAreaProp
   return (
     <GestureHandlerRootView style={{ flexGrow: 0 }}>
       <GestureDetector gesture={swipe}>
-        <View collapsable={false}>{children}</View>
+        <View cssInterop={false} collapsable={false}>
+          {children}
+        </View>
       </GestureDetector>
     </GestureHandlerRootView>
   )
