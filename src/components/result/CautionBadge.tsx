@@ -26,7 +26,7 @@ export default function CautionBadge({ code, testID }: Props): ReactNode {
     >
       <View className="flex-row items-center gap-1 rounded-md border border-parity bg-caution-tint px-2 py-[3px]">
         <Icon name="warning" color="caution" size={15} />
-        <AppText kind="strong" color="caution" className="shrink">
+        <AppText kind="strong" color="caution" shrinks>
           {t(`caution.${code}`)}
         </AppText>
       </View>

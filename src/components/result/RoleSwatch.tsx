@@ -17,7 +17,7 @@ export default function RoleSwatch({ role, name }: Props): ReactNode {
       <View className="h-3 w-5 overflow-hidden rounded-sm border" style={roleFrame(palette, role)}>
         <RoleFill role={role} />
       </View>
-      <AppText kind="caption" className="shrink">
+      <AppText kind="caption" shrinks>
         {name}
       </AppText>
     </View>

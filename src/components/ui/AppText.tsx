@@ -11,10 +11,19 @@ const QUIET_KINDS: TextKind[] = ['note', 'caption', 'tiny']
 export interface AppTextProps extends TextProps {
   kind: TextKind
   color?: Color
+  /** Wraps to leave room for the rest of its row. */
+  shrinks?: boolean
   align?: 'center' | 'right'
 }
 
-export default function AppText({ kind, color, align, style, ...text }: AppTextProps): ReactNode {
+export default function AppText({
+  kind,
+  color,
+  align,
+  shrinks,
+  style,
+  ...text
+}: AppTextProps): ReactNode {
   const { language } = useWords()
   const { fontScale, room } = useTextRoom()
   const ownText = (): string =>
@@ -30,7 +39,11 @@ export default function AppText({ kind, color, align, style, ...text }: AppTextP
       accessibilityLanguage={language}
       // Left unset, it is that of the text around this one.
       maxFontSizeMultiplier={scale < fontScale ? scale : undefined}
-      style={[TYPE_SCALE[kind], { color: ink, textAlign: align }, style]}
+      style={[
+        TYPE_SCALE[kind],
+        { color: ink, textAlign: align, flexShrink: shrinks ? 1 : undefined },
+        style,
+      ]}
       {...text}
     />
   )

@@ -35,7 +35,7 @@ export default function Notice({
       <Spoken ref={text} tabIndex={-1} className="gap-0.5 web:outline-none">
         <View className="flex-row items-center gap-1.5">
           {tone === 'caution' && <Icon name="warning" color="caution" size={18} />}
-          <AppText role="heading" kind="value" color={tone} className="shrink">
+          <AppText role="heading" kind="value" color={tone} shrinks>
             {title}
           </AppText>
         </View>

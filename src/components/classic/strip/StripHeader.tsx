@@ -53,12 +53,7 @@ export default function StripHeader({ drives, outcome }: Props): ReactNode {
           <TextButton label={t('strip.reset')} onPress={restoreAllDrives} testID="array-reset" />
         </>
       ) : (
-        <AppText
-          testID="array-status"
-          kind="caption"
-          align={abreast ? 'right' : undefined}
-          className="shrink"
-        >
+        <AppText testID="array-status" kind="caption" align={abreast ? 'right' : undefined} shrinks>
           {t('strip.hint')}
         </AppText>
       )}

@@ -2,6 +2,14 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import AppText from '../AppText'
 
+const FIELD = {
+  maxWidth: '100%',
+  flexGrow: 1,
+  gap: 4,
+  paddingHorizontal: 4,
+  paddingBottom: 6,
+} as const
+
 export interface FieldProps {
   label: string
   /** The least share of a FieldGrid's row, in percent. Large text takes more. */
@@ -15,7 +23,7 @@ interface Props extends FieldProps {
 /** The control speaks the label. */
 export default function Field({ label, share = 50, children }: Props): ReactNode {
   return (
-    <View className="max-w-full grow gap-1 px-1 pb-1.5" style={{ minWidth: `${share}%` }}>
+    <View cssInterop={false} style={{ ...FIELD, minWidth: `${share}%` }}>
       <AppText aria-hidden kind="caption">
         {label}
       </AppText>

@@ -25,7 +25,7 @@ export default function Toggle({ label, on, onChange, testID }: Props): ReactNod
       >
         <View className="size-[18px] rounded-full bg-page" />
       </View>
-      <AppText kind="caption" color="ink" className="shrink">
+      <AppText kind="caption" color="ink" shrinks>
         {label}
       </AppText>
     </Touchable>
