@@ -23,7 +23,10 @@ export class Surface {
   private laidOut?: { top: View; byTag: Map<number, View> }
   private readonly offsets = new Map<number, number>()
 
-  constructor(private readonly clock: Clock, private readonly layOut: (root: ShadowNode) => View) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly layOut: (root: ShadowNode) => View,
+  ) {}
 
   commit(nodes = this.committed): void {
     this.committed = nodes

@@ -28,7 +28,10 @@ export const isModal = ({ name }: ShadowNode): boolean => name.includes('ModalHo
 export const isScroll = ({ name }: ShadowNode): boolean => name === 'RCTScrollView'
 export const isDrawing = ({ name }: ShadowNode): boolean => name.startsWith('RNSVGSvgView')
 
-export function withDescendants<Node extends { children: Node[] }>(node: Node, all: Node[] = []): Node[] {
+export function withDescendants<Node extends { children: Node[] }>(
+  node: Node,
+  all: Node[] = [],
+): Node[] {
   all.push(node)
   for (const child of node.children) withDescendants(child, all)
   return all

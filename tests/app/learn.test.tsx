@@ -57,7 +57,7 @@ test('a sheet has each text under its own heading', async () => {
   )
   await tap('back learn-RAID6')
   expect(textOf('ratings')).toMatch(
-    /^Speed 2\/5\|Availability 4\/5\|Speed weighs.*200 MB\/s while the array is idle and 30 MB\/s/,
+    /^Speed 2\/5\|Availability 4\/5\|Speed weighs.*200 MB\/s while the array is idle and 30 MB\/s/s,
   )
 })
 

@@ -54,8 +54,6 @@ export function textOf(target) {
 export const isChosen = (testID) =>
   byId(testID).props.accessibilityState[Platform.OS === 'ios' ? 'selected' : 'checked']
 
-export const layOut = (element, layout) => fireEvent(element, 'layout', { nativeEvent: { layout } })
-
 export const scrollTo = (element, y, height) =>
   fireEvent.scroll(element, { nativeEvent: { contentOffset: { y }, contentSize: { height } } })
 

@@ -37,7 +37,7 @@ function textFaults(view, { fontScale, platform }) {
   const { box, props } = view
   const padding = (...sides) => sides.reduce((sum, side) => sum + (props[`padding${side}`] ?? 0), 0)
   const room = box.width - padding('Left', 'Right', 'Horizontal', 'Horizontal')
-  const { width, height, lines, broken } = setInLines(wordsOf(view.node, fontScale), room)
+  const { height, lines, broken } = setInLines(wordsOf(view.node, fontScale), room)
   return {
     [`breaks "${broken[0]}"`]: broken.length > 0,
     // iOS drops a line that is short by a hair.

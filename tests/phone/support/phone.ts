@@ -10,6 +10,7 @@ export const ON_NAS = { tab: 'nas', language: 'system' }
 
 /** Every test also fails on an error or a warning in any app that it opened. */
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   open: async ({}, provide) => {
     const problems = []
     await provide(async (options) => {
