@@ -11,7 +11,7 @@ interface Props {
 function SpeedRow({ label, figure, testID }: Props): ReactNode {
   return (
     <FigureRow label={label} small>
-      <AppText kind="strong" testID={testID}>
+      <AppText kind="strong" style={{ marginLeft: 'auto' }} testID={testID}>
         {figure}
       </AppText>
     </FigureRow>
