@@ -30,16 +30,20 @@ export default function Headline({ result, tab, raidz }: Props): ReactNode {
   const { room, fontScale } = useTextRoom()
   const { valid, usableTB, rawTB, reportedTiB, efficiency } = result
   const [usable, unit, raw] = [number(usableTB), withUnit('', t('unit.tb')), tb(rawTB)]
-  const usableLabel = t('result.usable')
+  const labels = {
+    usable: t('result.usable'),
+    raw: t('result.raw'),
+    efficiency: t('result.efficiency'),
+  }
   const { kinds, ringSize, ringBeside, rawBeside } = layOutHeadline(
-    { usable, unit, raw, usableLabel, ringLabel: t('result.efficiency') },
+    { usable, unit, raw, labels },
     room,
     fontScale,
   )
 
   const rawFigure = (
     <Spoken style={rawBeside ? BESIDE : { ...BELOW, paddingTop: 6 }}>
-      <AppText kind="caption">{t('result.raw')}</AppText>
+      <AppText kind="caption">{labels.raw}</AppText>
       <Figure kind={kinds.raw} style={rawBeside && BASELINES.raw} testID={`${tab}-raw`}>
         {valid && raw}
       </Figure>
@@ -52,7 +56,7 @@ export default function Headline({ result, tab, raidz }: Props): ReactNode {
         className={`flex-row flex-wrap content-between items-start gap-x-2 self-stretch ${ringBeside ? 'flex-1 web:min-w-min' : ''}`}
       >
         <Spoken style={BESIDE}>
-          <AppText kind="caption">{usableLabel}</AppText>
+          <AppText kind="caption">{labels.usable}</AppText>
           <Figure kind={kinds.usable} style={BASELINES[kinds.usable]} testID={`${tab}-usable`}>
             {valid && (
               <>

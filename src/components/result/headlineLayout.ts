@@ -6,24 +6,24 @@ export const RING_DIAMETER = 76
 /** The ring grows with the text, until it would be wider than a card on a small phone. */
 const RING_SCALES = { min: 1, max: 3.2 }
 const GAP = 8
-/** In ems of a caption: what the longest word of a label or of the TiB line needs. */
-const LEAST_COLUMN = 11
+/** At ordinary text size, the least in which the TiB line still reads well. */
+const LEAST_COLUMN = 132
+/** A label's letters against the bold digits that `emsOf` allows for. */
+const LOWER_CASE = 0.88
 
-const SIZES = [
-  { usable: 'hero', raw: 'figure' },
-  { usable: 'longHero', raw: 'section' },
-] as const
+const USUAL = { usable: 'hero', raw: 'figure' } as const
+const SMALLER = { usable: 'longHero', raw: 'section' } as const
+type Kinds = typeof USUAL | typeof SMALLER
 
 interface Texts {
   usable: string
   unit: string
   raw: string
-  usableLabel: string
-  ringLabel: string
+  labels: Record<'usable' | 'raw' | 'efficiency', string>
 }
 
 interface HeadlineLayout {
-  kinds: (typeof SIZES)[number]
+  kinds: Kinds
   ringSize: number
   ringBeside: boolean
   rawBeside: boolean
@@ -36,20 +36,17 @@ interface HeadlineLayout {
 export function layOutHeadline(texts: Texts, room: number, fontScale: number): HeadlineLayout {
   const widthOf = (text: string, kind: TextKind): number =>
     emsOf(text) * TYPE_SCALE[kind].fontSize * scaleThatFits(text, kind, fontScale, room)
-  const ringSize = RING_DIAMETER * clamp(fontScale, RING_SCALES)
-  const besideRing = room - GAP - Math.max(ringSize, widthOf(texts.ringLabel, 'tiny'))
-  const usableWidth = (kinds: HeadlineLayout['kinds']): number =>
-    Math.max(
-      widthOf(texts.usable, kinds.usable) + widthOf(texts.unit, kinds.raw),
-      widthOf(texts.usableLabel, 'caption'),
-    )
+  const labelWidth = (name: keyof Texts['labels']): number =>
+    LOWER_CASE * widthOf(texts.labels[name], 'caption')
+  const usableWidth = ({ usable, raw }: Kinds): number =>
+    Math.max(widthOf(texts.usable, usable) + widthOf(texts.unit, raw), labelWidth('usable'))
+  const rawWidth = ({ raw }: Kinds): number => Math.max(widthOf(texts.raw, raw), labelWidth('raw'))
 
-  const ringBeside =
-    besideRing >=
-    Math.max(usableWidth(SIZES[1]), LEAST_COLUMN * TYPE_SCALE.caption.fontSize * fontScale)
-  const abreast = SIZES.find(
-    (kinds) =>
-      usableWidth(kinds) + GAP + widthOf(texts.raw, kinds.raw) <= (ringBeside ? besideRing : room),
+  const ringSize = RING_DIAMETER * clamp(fontScale, RING_SCALES)
+  const besideRing = room - GAP - Math.max(ringSize, labelWidth('efficiency'))
+  const ringBeside = besideRing >= Math.max(usableWidth(SMALLER), LEAST_COLUMN * fontScale)
+  const abreast = [USUAL, SMALLER].find(
+    (kinds) => usableWidth(kinds) + GAP + rawWidth(kinds) <= (ringBeside ? besideRing : room),
   )
-  return { kinds: abreast ?? SIZES[1], ringSize, ringBeside, rawBeside: abreast !== undefined }
+  return { kinds: abreast ?? SMALLER, ringSize, ringBeside, rawBeside: abreast !== undefined }
 }

@@ -14,6 +14,7 @@ const SLACK = 1
 const nameOf = (view) =>
   view.props.testID ?? (textIn(view).slice(0, 30) || `part of ${nameOf(view.parent)}`)
 const isMark = (view) => isText(view) || isInput(view) || isDrawing(view)
+const wrapped = (view) => !isText(view) && view.box.x === 0
 const floats = ({ props }) => props.position === 'absolute'
 const scrollOf = (view) => lineage(view).slice(1).find(isScroll)
 export const isControl = (view) => isInput(view) || (view.props.onClick && view.props.accessible)
@@ -102,6 +103,7 @@ export function layoutFaults(user) {
             isScroll(view) &&
             !suggesting &&
             box.height < Math.min(children[0].box.height, 44) - SLACK,
+          'parted from its figure': /-tib$/.test(props.testID) && wrapped(view.parent.children[1]),
           'out of view': view.tag === editing?.tag && !user.hasInView(props.testID),
           ...(isText(view) && textFaults(view, device)),
           ...((isMark(view) || isControl(view)) && placeFaults(view)),
