@@ -7,6 +7,7 @@ import { scaleThatFits, TYPE_SCALE, type TextKind } from '@/lib/theme/typeScale'
 import { usePalette } from '@/lib/theme/usePalette'
 
 const QUIET_KINDS: TextKind[] = ['note', 'caption', 'tiny']
+const SHRINKS = { flexShrink: 1 }
 
 export interface AppTextProps extends TextProps {
   kind: TextKind
@@ -39,11 +40,7 @@ export default function AppText({
       accessibilityLanguage={language}
       // Left unset, it is that of the text around this one.
       maxFontSizeMultiplier={scale < fontScale ? scale : undefined}
-      style={[
-        TYPE_SCALE[kind],
-        { color: ink, textAlign: align, flexShrink: shrinks ? 1 : undefined },
-        style,
-      ]}
+      style={[TYPE_SCALE[kind], { color: ink, textAlign: align }, shrinks && SHRINKS, style]}
       {...text}
     />
   )
