@@ -20,15 +20,15 @@ export const test = base.extend({
 
 export function appOn(page) {
   const byId = (testID) => page.getByTestId(testID)
-  let lastTap = { x: 0, y: 0, time: 0 }
+  const taps = []
 
   /** The middle of a control, once a tap there would not be the second half of a double tap. */
   async function aimAt(testID) {
     await byId(testID).click({ trial: true })
     const { x, y, width, height } = await byId(testID).boundingBox()
     const aim = { x: x + width / 2, y: y + height / 2 }
-    if (Math.hypot(aim.x - lastTap.x, aim.y - lastTap.y) < 30)
-      await page.waitForTimeout(Math.max(lastTap.time + 390 - Date.now(), 0))
+    const near = taps.findLast((tap) => Math.hypot(aim.x - tap.x, aim.y - tap.y) < 30)
+    if (near) await page.waitForTimeout(Math.max(near.time + 390 - Date.now(), 0))
     return aim
   }
 
@@ -46,7 +46,7 @@ export function appOn(page) {
       for (const testID of testIDs.flatMap((ids) => ids.split(' ')).filter(Boolean)) {
         const aim = await aimAt(testID)
         await page.mouse.click(aim.x, aim.y)
-        lastTap = { ...aim, time: Date.now() }
+        taps.push({ ...aim, time: Date.now() })
       }
     },
     async open(records = {}) {
