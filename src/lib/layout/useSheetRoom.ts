@@ -4,6 +4,8 @@ import { useLargeText } from './textRoom'
 
 /** At ordinary text size, what a title, a few rows and a field take together. */
 const COMFORTABLE_HEIGHT = 330
+/** Shorter than any phone: a split screen, or a browser above its keyboard. */
+const LEAST_HEIGHT = 240
 
 const useKeyboardTop = create<number>((set) => {
   Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) => set(endCoordinates.screenY))
@@ -15,7 +17,7 @@ interface SheetRoom {
   /** A field fixed under the options would leave them no room, so it scrolls above them. */
   fieldScrolls: boolean
   typing: boolean
-  /** The keyboard leaves room only for the field and the options. */
+  /** There is room only for the field and the options. */
   cramped: boolean
 }
 
@@ -24,8 +26,8 @@ export function useSheetRoom(): SheetRoom {
   const keyboardTop = useKeyboardTop()
   const needed = COMFORTABLE_HEIGHT * fontScale
   return {
-    fieldScrolls: useLargeText() || height < needed,
+    fieldScrolls: useLargeText() || (fontScale > 1 && height < needed),
     typing: keyboardTop < Infinity,
-    cramped: keyboardTop < needed,
+    cramped: keyboardTop < needed || height < LEAST_HEIGHT,
   }
 }
