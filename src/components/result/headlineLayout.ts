@@ -8,8 +8,7 @@ const RING_SCALES = { min: 1, max: 3.2 }
 const GAP = 8
 /** At ordinary text size, the least in which the TiB line still reads well. */
 const LEAST_COLUMN = 132
-/** A label's letters against the bold digits that `emsOf` allows for. */
-const LOWER_CASE = 0.88
+const LOWER_CASE_EMS = 0.6
 
 const USUAL = { usable: 'hero', raw: 'figure' } as const
 const SMALLER = { usable: 'longHero', raw: 'section' } as const
@@ -34,10 +33,12 @@ interface HeadlineLayout {
  * it would put Raw between Usable and its TiB line.
  */
 export function layOutHeadline(texts: Texts, room: number, fontScale: number): HeadlineLayout {
-  const widthOf = (text: string, kind: TextKind): number =>
-    emsOf(text) * TYPE_SCALE[kind].fontSize * scaleThatFits(text, kind, fontScale, room)
+  const widthOf = (text: string, kind: TextKind, usualLetter?: number): number =>
+    emsOf(text, usualLetter) *
+    TYPE_SCALE[kind].fontSize *
+    scaleThatFits(text, kind, fontScale, room)
   const labelWidth = (name: keyof Texts['labels']): number =>
-    LOWER_CASE * widthOf(texts.labels[name], 'caption')
+    widthOf(texts.labels[name], 'caption', LOWER_CASE_EMS)
   const usableWidth = ({ usable, raw }: Kinds): number =>
     Math.max(widthOf(texts.usable, usable) + widthOf(texts.unit, raw), labelWidth('usable'))
   const rawWidth = ({ raw }: Kinds): number => Math.max(widthOf(texts.raw, raw), labelWidth('raw'))

@@ -1,10 +1,11 @@
 const NARROW = /[.,:;'’\s()ijl]/g
 const WIDE = /[\u2e80-\uffff%mwMWжшщыюЖШЩЫЮФ]/g
+const BOLD_DIGIT = 0.66
 
 /** A little over the width of a text in Inter, in ems, for a layout that must not wait to measure. */
-export function emsOf(text: string): number {
-  const count = (letters: RegExp): number => text.match(letters)?.length ?? 0
-  return 0.66 * text.length - 0.36 * count(NARROW) + 0.34 * count(WIDE)
+export function emsOf(text: string, usualLetter = BOLD_DIGIT): number {
+  const [narrow, wide] = [NARROW, WIDE].map((letters) => text.match(letters)?.length ?? 0)
+  return usualLetter * (text.length - narrow - wide) + 0.3 * narrow + wide
 }
 
 export function longestOf(texts: string[]): string {
@@ -13,5 +14,5 @@ export function longestOf(texts: string[]): string {
 
 /** The widest run of letters in which no line can break. CJK text breaks anywhere. */
 export function widestWordEms(text: string): number {
-  return Math.max(...text.split(/[ \n\u00ad\u2e80-\uffff]/).map(emsOf))
+  return Math.max(...text.split(/[ \n\u00ad\u2e80-\uffff]/).map((word) => emsOf(word)))
 }
