@@ -1,4 +1,4 @@
-import { useRef, type ReactNode, type RefObject } from 'react'
+import { useEffect, useRef, type ReactNode, type RefObject } from 'react'
 import {
   Pressable,
   type GestureResponderEvent,
@@ -34,6 +34,11 @@ export default function Touchable({
   const { language } = useWords()
   const ownRef = useRef<View>(null)
   const control = ref ?? ownRef
+  // Pressable holds a quick release back, and by then the press may have disabled the control.
+  const restingOpacity = useRef(1)
+  useEffect(() => {
+    restingOpacity.current = disabled ? DISABLED.opacity : 1
+  }, [disabled])
   const press = (event?: GestureResponderEvent): void => {
     if (acceptPress(event, repeatable)) onPress()
   }
@@ -49,7 +54,7 @@ export default function Touchable({
         setOpacity(control.current, PRESSED_OPACITY)
       }}
       onPressOut={(event) => {
-        setOpacity(control.current, disabled ? DISABLED.opacity : 1)
+        setOpacity(control.current, restingOpacity.current)
         onPressOut?.(event)
       }}
       onPress={press}
