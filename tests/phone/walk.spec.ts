@@ -16,7 +16,10 @@ function drawing(user) {
   return user.views
     .flatMap((view) => (isText(view) || isDrawing(view) ? withDescendants(view.node) : view))
     .filter(({ name, props }) => !name.startsWith('RNSScreen') && props.testID !== 'held-height')
-    .map(({ name, props }) => `${name} ${JSON.stringify(Object.entries(props).sort())}`)
+    .map(({ name, props }) => {
+      const set = Object.entries(props).filter(([, value]) => value !== null)
+      return `${name} ${JSON.stringify(set.sort())}`
+    })
 }
 
 /** The views that lie over a point from where they do on the other screen. */
