@@ -11,17 +11,18 @@ const TONES = {
 interface Props {
   text: string
   tone: keyof typeof TONES
+  className?: string
   testID?: string
 }
 
-export default function Badge({ text, tone, testID }: Props): ReactNode {
+export default function Badge({ text, tone, className = '', testID }: Props): ReactNode {
   return (
     <AppText
       testID={testID}
       kind="strong"
       color={TONES[tone].color}
       style={{ paddingTop: 2, paddingBottom: 2.01 }}
-      className={`shrink overflow-hidden rounded-md px-2 ${TONES[tone].fill}`}
+      className={`shrink overflow-hidden rounded-md px-2 ${TONES[tone].fill} ${className}`}
     >
       {text}
     </AppText>

@@ -13,11 +13,17 @@ function face(family: keyof typeof FONTS, fontWeight: TextStyle['fontWeight']): 
   return { ...font, maxWidth: '100%', paddingBottom: 0.01 }
 }
 
+/** With a line height in whole points, iOS can round a frame a hair short and drop its last line. */
+function lines(fontSize: number, height: number): TextStyle {
+  // A browser takes a ratio, which grows with its text.
+  const lineHeight = Platform.OS === 'web' ? String(height / fontSize) : height + 0.01
+  return { fontSize, lineHeight: lineHeight as number }
+}
+
 const regular = face('Inter_400Regular', '400')
 const bold = face('Inter_700Bold', '700')
 const heavy = face('Inter_800ExtraBold', '800')
 
-// With a line height in whole points, iOS can round a frame a hair short and drop its last line.
 export const TYPE_SCALE = StyleSheet.create({
   hero: { ...heavy, fontSize: 40 },
   longHero: { ...heavy, fontSize: 28 },
@@ -27,10 +33,10 @@ export const TYPE_SCALE = StyleSheet.create({
   value: { ...bold, fontSize: 15 },
   button: { ...bold, fontSize: 14 },
   strong: { ...bold, fontSize: 13 },
-  body: { ...regular, fontSize: 15, lineHeight: 22.01 },
-  note: { ...regular, fontSize: 13, lineHeight: 18.01 },
+  body: { ...regular, ...lines(15, 22) },
+  note: { ...regular, ...lines(13, 18) },
   caption: { ...regular, fontSize: 12 },
-  tiny: { ...regular, fontSize: 11, lineHeight: 14.01 },
+  tiny: { ...regular, ...lines(11, 14) },
 })
 
 export type TextKind = keyof typeof TYPE_SCALE

@@ -12,6 +12,8 @@ import TextButton from '../../ui/TextButton'
 /** At ordinary text size, the room for a title, a status and Reset, and for two of them. */
 const ROOM_FOR_THREE = 318
 const ROOM_FOR_TWO = 235
+/** A browser reports no text scale, so there the row wraps once a word no longer fits. */
+const WRAPS_LAST = 'web:min-w-min web:!max-w-fit web:flex-1'
 
 interface Props {
   /** Spares included. */
@@ -34,7 +36,7 @@ export default function StripHeader({ drives, outcome }: Props): ReactNode {
     <View
       className={
         abreast
-          ? '-mb-2 -mt-2.5 min-h-touch flex-row items-center justify-end gap-2'
+          ? '-mb-2 -mt-2.5 min-h-touch flex-row items-center justify-end gap-x-2 web:flex-wrap'
           : 'items-start'
       }
     >
@@ -48,12 +50,17 @@ export default function StripHeader({ drives, outcome }: Props): ReactNode {
           <Badge
             text={arrayStatus(words, outcome)}
             tone={outcome.lostGroups.length > 0 ? 'bad' : 'caution'}
+            className={abreast ? WRAPS_LAST : ''}
             testID="array-status"
           />
           <TextButton label={t('strip.reset')} onPress={restoreAllDrives} testID="array-reset" />
         </>
       ) : (
-        <AppText testID="array-status" kind="caption" align={abreast ? 'right' : undefined} shrinks>
+        <AppText
+          testID="array-status"
+          kind="caption"
+          className={abreast ? `shrink text-right ${WRAPS_LAST}` : ''}
+        >
           {t('strip.hint')}
         </AppText>
       )}
