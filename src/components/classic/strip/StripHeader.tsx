@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import type { FailureOutcome } from '@/engine'
 import { arrayStatus } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
@@ -13,7 +13,7 @@ import TextButton from '../../ui/TextButton'
 const ROOM_FOR_THREE = 318
 const ROOM_FOR_TWO = 235
 /** A browser reports no text scale, so there the row wraps once a word no longer fits. */
-const WRAPS_LAST = 'web:min-w-min web:!max-w-fit web:flex-1'
+const WRAPS_LAST = Platform.select({ web: 'min-w-min !max-w-fit flex-1' })
 
 interface Props {
   /** Spares included. */
@@ -36,7 +36,7 @@ export default function StripHeader({ drives, outcome }: Props): ReactNode {
     <View
       className={
         abreast
-          ? '-mb-2 -mt-2.5 min-h-touch flex-row items-center justify-end gap-x-2 web:flex-wrap'
+          ? '-mb-2 -mt-2.5 min-h-touch flex-row items-center justify-end gap-x-2 web:flex-wrap web:content-center'
           : 'items-start'
       }
     >
@@ -50,7 +50,7 @@ export default function StripHeader({ drives, outcome }: Props): ReactNode {
           <Badge
             text={arrayStatus(words, outcome)}
             tone={outcome.lostGroups.length > 0 ? 'bad' : 'caution'}
-            className={abreast ? WRAPS_LAST : ''}
+            className={WRAPS_LAST}
             testID="array-status"
           />
           <TextButton label={t('strip.reset')} onPress={restoreAllDrives} testID="array-reset" />
@@ -59,7 +59,9 @@ export default function StripHeader({ drives, outcome }: Props): ReactNode {
         <AppText
           testID="array-status"
           kind="caption"
-          className={abreast ? `shrink text-right ${WRAPS_LAST}` : ''}
+          align={abreast ? 'right' : undefined}
+          shrinks
+          className={WRAPS_LAST}
         >
           {t('strip.hint')}
         </AppText>
