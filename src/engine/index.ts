@@ -43,7 +43,7 @@ export {
   type Fill,
 } from './nas/bays'
 export { calculateNas } from './nas/calculate'
-export { compareSystems, differenceFrom, type Comparison, type Difference } from './nas/compare'
+export { compareSystems, differenceFrom, type Difference } from './nas/compare'
 export { realLimitOf, type RealLimit } from './nas/realLimits'
 export { parityOf, SYSTEM_RULES } from './nas/systems'
 export { findBiggestUpgrade } from './nas/upgrade'
