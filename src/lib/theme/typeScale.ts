@@ -14,7 +14,7 @@ function face(family: keyof typeof FONTS, fontWeight: TextStyle['fontWeight']): 
 }
 
 /** With a line height in whole points, iOS can round a frame a hair short and drop its last line. */
-function lines(fontSize: number, height: number): TextStyle {
+function lines(fontSize: number, height: number): Record<'fontSize' | 'lineHeight', number> {
   // A browser takes a ratio, which grows with its text.
   const lineHeight = Platform.OS === 'web' ? String(height / fontSize) : height + 0.01
   return { fontSize, lineHeight: lineHeight as number }
