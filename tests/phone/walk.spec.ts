@@ -1,6 +1,6 @@
 import { isDrawing, isScroll, isText, withDescendants } from '../../headless/views'
 import { classic, nas } from '../support/configs'
-import { expect, PLATFORMS, recordsOf, test, wordsOn } from './support/phone'
+import { expect, PLATFORMS, recordsOf, test, WINDOWS, wordsOn } from './support/phone'
 import { kindOf, walker } from './support/walker'
 
 const SEEDS = 12
@@ -79,4 +79,18 @@ for (let seed = 1; seed <= SEEDS; seed++) {
     }
     expect(kinds.size).toBeGreaterThan(15)
   })
+}
+
+// These turns keep the number of panes, so every card stays mounted with whatever it measured.
+for (const tab of ['classic', 'nas']) {
+  for (const size of ['small', 'tablet']) {
+    test(`${tab}, ${size}: no height outlasts a rotation`, async ({ open }) => {
+      const records = { classic: classic('Z1', 14), nas: nas('SHR2', [4, 8, 8, 8]) }
+      const user = await open({ window: WINDOWS[size], fontScale: 2, records })
+      user.tap(`tab-${tab}`)
+      user.phone.change({ window: WINDOWS[`${size}OnItsSide`] })
+      const fresh = await open({ ...user.phone.device, records: recordsOf(user) })
+      expect(misplaced(user, fresh)).toEqual([])
+    })
+  }
 }
