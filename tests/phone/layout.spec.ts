@@ -165,18 +165,23 @@ test('an info sheet keeps its place through a rotation, and opens anew at its to
 })
 
 for (const size of ['phone', 'unfolded']) {
-  for (const [tab, opener] of [
-    ['classic', 'classic-info'],
-    ['nas', 'nas-info'],
-    ['nas', 'nas-compare'],
-    ['classic', 'classic-level'],
+  for (const [tab, opener, button] of [
+    ['classic', 'classic-info', 'back'],
+    ['nas', 'nas-info', 'back'],
+    ['nas', 'nas-compare', 'back'],
+    ['classic', 'classic-level', 'sheet-close'],
   ]) {
-    test(`${size}: Android's Back closes what ${opener} opened`, async ({ open }) => {
+    test(`${size}: Android's Back, and its own button, close what ${opener} opened`, async ({
+      open,
+    }) => {
       const user = await open({ platform: 'android', window: WINDOWS[size] })
-      user.tap(`tab-${tab} ${opener}`)
-      expect(user.sees(opener)).toBe(false)
-      user.goBack()
-      expect(user.sees(opener)).toBe(true)
+      user.tap(`tab-${tab}`)
+      for (const close of [() => user.goBack(), () => user.tap(button)]) {
+        user.tap(opener)
+        expect(user.sees(opener)).toBe(false)
+        close()
+        expect(user.sees(opener)).toBe(true)
+      }
     })
   }
 }
