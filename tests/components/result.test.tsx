@@ -90,6 +90,11 @@ test('the pinned line holds the three figures, or the reason why there are none'
   expect(textOf('pinned')).toBe('Unraid · 64 TB of 80 TB · 80%')
   expect(byId('pinned')).toHaveAccessibleName(/^Unraid · 64.TB usable, 80.TB raw, 80% efficiency$/)
 
+  screen.rerender(
+    <PinnedResult result={result} reason={null} caution="Rebuild risk" testID="pinned" />,
+  )
+  expect(byId('pinned')).toHaveAccessibleName(/80% efficiency · Rebuild risk$/)
+
   screen.rerender(<PinnedResult result={result} reason="Too few" testID="pinned" />)
   expect(textOf('pinned')).toBe('Too few')
 })
