@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useWords } from '@/lib/i18n/words'
 import type { OpenPicker } from '@/lib/input/usePicker'
-import { CARD_INSET } from '@/lib/layout/metrics'
+import { useTextRoom } from '@/lib/layout/textRoom'
 import { longestOf } from '@/lib/layout/textWidth'
 import { usePanes } from '@/lib/layout/usePanes'
 import { useNasStore } from '@/stores/nasStore'
@@ -26,7 +26,7 @@ export default function BayGrid({ onOpen }: Props): ReactNode {
   const longest = longestOf(
     bays.map(({ sizeTB }) => (sizeTB === null ? t('bay.empty') : driveSize(sizeTB))),
   )
-  const cell = useCellStyle(longest, narrow ? 5 : 4, resultsWidth - 2 * CARD_INSET)
+  const cell = useCellStyle(longest, narrow ? 5 : 4, useTextRoom().room)
 
   return (
     <Card title={t('field.drives')}>

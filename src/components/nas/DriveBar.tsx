@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { shallow } from 'zustand/shallow'
 import type { Segment } from '@/engine'
+import { sideBySide } from '@/lib/i18n/phrases'
 import { useWords } from '@/lib/i18n/words'
 import { usePalette } from '@/lib/theme/usePalette'
 import RoleFill, { roleFrame } from '../result/RoleFill'
@@ -24,9 +25,9 @@ interface Props {
 function DriveBar({ number, driveTB, largestTB, segments, half }: Props): ReactNode {
   const { t, tb, driveSize } = useWords()
   const palette = usePalette()
-  const caption = segments
-    .map(({ role, sizeTB }) => t(`drawing.${role}`, { size: tb(sizeTB) }))
-    .join(' · ')
+  const caption = sideBySide(
+    segments.map(({ role, sizeTB }) => t(`drawing.${role}`, { size: tb(sizeTB) })),
+  )
 
   return (
     <View className={`flex-row gap-1 px-1.5 ${half ? 'w-1/2' : 'w-full pb-1.5'}`}>
