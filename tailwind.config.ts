@@ -1,6 +1,6 @@
 import type { Config } from 'tailwindcss'
 import plugin from 'tailwindcss/plugin'
-import { GUTTER, ROOMY_WIDTH, TOUCH_SIZE, TWO_PANE_WIDTH } from './src/lib/layout/metrics'
+import { ROOMY_WIDTH, TOUCH_SIZE, TWO_PANE_WIDTH } from './src/lib/layout/metrics'
 import { PALETTES, type Palette } from './src/lib/theme/palette'
 
 const forWeb = (process.env.NATIVEWIND_OS ?? 'web') === 'web'
@@ -29,7 +29,7 @@ export default {
       ...Object.fromEntries(Object.keys(PALETTES.light).map((token) => [token, `var(--${token})`])),
     },
     extend: {
-      spacing: { touch: `${TOUCH_SIZE}px`, gutter: `${GUTTER / 2}px` },
+      spacing: { touch: `${TOUCH_SIZE}px` },
       borderRadius: { field: '10px', sheet: '20px' },
     },
   },
