@@ -1,3 +1,4 @@
+export const FRAME_MS = 16
 const MOST_TASKS = 5000
 
 interface Timer {

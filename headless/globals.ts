@@ -1,9 +1,9 @@
+import { FRAME_MS } from './clock'
 import { uiManager } from './fabric'
 import { expoGlobal, nativeModules } from './modules'
 import type { Phone } from './phone'
 
 const WARNING_LEVEL = 2
-const FRAME_MS = 16
 
 type Work = ((late: boolean) => Work) | void
 

@@ -1,10 +1,10 @@
+import { FRAME_MS } from './clock'
 import { nativeDom } from './fabric'
 import { PIXELS_PER_POINT } from './layout'
 import type { Phone } from './phone'
 
 type Done = (...results: unknown[]) => void
 
-const FRAME_MS = 16
 const nothing = (): void => {}
 const no = (done: Done): void => done(false)
 
