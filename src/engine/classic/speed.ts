@@ -13,7 +13,7 @@ export interface Speed {
   sequential: number
 }
 
-type Drives = Pick<ClassicConfig, 'level' | 'driveSizeTB'>
+type LevelAndSize = Pick<ClassicConfig, 'level' | 'driveSizeTB'>
 
 export interface Rebuild {
   idleSeconds: number
@@ -37,7 +37,7 @@ export function speedOf(level: Level, geometry: Geometry): Speed {
 }
 
 /** Of one full drive. */
-export function rebuildOf(config: Drives, geometry: Geometry): Rebuild | null {
+export function rebuildOf(config: LevelAndSize, geometry: Geometry): Rebuild | null {
   if (!canRebuild(config.level)) return null
   const driveMB = toGB(config.driveSizeTB) * 1000
   return {
@@ -47,7 +47,7 @@ export function rebuildOf(config: Drives, geometry: Geometry): Rebuild | null {
   }
 }
 
-export function rebuildReadTB({ level, driveSizeTB }: Drives, { width }: Geometry): number {
+export function rebuildReadTB({ level, driveSizeTB }: LevelAndSize, { width }: Geometry): number {
   const drivesRead = LEVEL_RULES[level].redundancy === 'mirror' ? 1 : width - 1
   return toTB(drivesRead * toGB(driveSizeTB))
 }
