@@ -45,6 +45,11 @@ describe('the result card', () => {
     expect(textOf(screen.root).split('Change from baseline|')[1]).toBe(change)
     expect(byId('nas-change')).toHaveStyle({ color: PALETTES.light[color] })
   })
+
+  test("gives the real product's change its own size and sign", async () => {
+    await showWith(nas('SHR2', [4, 12, 12, 12]), <NasResultCard />, nas('SHR2', times(4, 7)))
+    expect(textOf(screen.root)).toContain('|+2 TB usable|Likely −6 TB on a real NAS|')
+  })
 })
 
 test.each([
